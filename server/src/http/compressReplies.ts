@@ -1,0 +1,3 @@
+import compression from 'compression';
+
+export const compressReplies = compression();
