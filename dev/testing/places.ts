@@ -1,0 +1,29 @@
+import {
+  type Bounds,
+  DEFAULT_CENTRE,
+  EARTH_RADIUS_M,
+  type Position,
+  wrapLongitude,
+} from '@hitoiki/domain';
+
+const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
+
+/** The position so many metres north and east of Shinjuku Station, or `from`. */
+export function offset(
+  northM: number,
+  eastM = 0,
+  from: Position = DEFAULT_CENTRE,
+): Position {
+  const shrink = Math.cos((from.lat * Math.PI) / 180);
+  return {
+    lat: from.lat + northM / METRES_PER_DEGREE,
+    lng: wrapLongitude(from.lng + eastM / METRES_PER_DEGREE / shrink),
+  };
+}
+
+export function areaPath(
+  {south, west, north, east}: Bounds,
+  more = '',
+): string {
+  return `/spots?bounds=${[south, west, north, east].join()}${more}`;
+}
