@@ -26,7 +26,9 @@ const appOn = platform => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/seedProperties.ts'],
   transform: {'\\.(m?js|jsx|tsx?)$': ['babel-jest', {caller: {platform}}]},
-  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
 });
 
 module.exports = {

@@ -1,0 +1,3 @@
+import type {createStore} from 'jotai';
+
+export type AtomStore = ReturnType<typeof createStore>;

@@ -1,0 +1,72 @@
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {TextInput, type TextInputProps} from 'react-native';
+import {match} from 'ts-pattern';
+
+import {lengthOf} from '@hitoiki/domain';
+
+import {classes} from '@/theme/classes';
+import {colors} from '@/theme/tokens';
+
+import Field from './Field';
+
+interface Props<Values extends FieldValues> extends TextInputProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  hint?: string;
+  /** The schema's limit. `maxLength` would miscount, and cut an IME short. */
+  limit?: number;
+  /** What to say when the text is missing or malformed. */
+  whenInvalid?: string;
+}
+
+export default function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  limit,
+  whenInvalid,
+  ...input
+}: Props<Values>) {
+  const {t} = useTranslation();
+  const {
+    field: {ref, value, onChange, onBlur},
+    fieldState: {error},
+  } = useController({control, name});
+
+  const problem = match(error?.type)
+    .with(undefined, () => undefined)
+    .with('server', () => error?.message)
+    .with('string.max', () =>
+      t('form.tooLong', {limit, length: lengthOf(value)}),
+    )
+    .with('text.characters', () => t('form.badCharacters'))
+    .otherwise(() => whenInvalid);
+
+  return (
+    <Field label={label} hint={hint} problem={problem}>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        placeholderTextColor={colors.muted}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={classes(
+          'rounded-control border px-3 py-2.5 font-regular text-16 text-strong',
+          input.multiline ? 'min-h-24' : 'min-h-12',
+          problem ? 'border-warning' : 'border-control',
+        )}
+        {...input}
+      />
+    </Field>
+  );
+}

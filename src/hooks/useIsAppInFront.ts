@@ -1,0 +1,14 @@
+import {useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+
+function subscribe(onChange: () => void) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export function useIsAppInFront(): boolean {
+  return useSyncExternalStore(
+    subscribe,
+    () => AppState.currentState !== 'background',
+  );
+}

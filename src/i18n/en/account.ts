@@ -1,0 +1,52 @@
+export const account = {
+  signIn: {
+    title: 'Sign in',
+    signedOut: 'You are not signed in',
+    reason: 'Sign in to vote, add spots, comment and keep favourites.',
+    email: 'E-mail address',
+    emailHint:
+      'We send you a code, so there is no password. Other users never see your address.',
+    badEmail: 'Enter an e-mail address, such as name@example.com.',
+    sendCode: 'Send me a code',
+    agreement:
+      'Signing in for the first time makes an account, and means that you accept these:',
+    codeSent: 'We sent a code to {{email}}. It works for 10 minutes.',
+    code: '8-digit code',
+    badCode: 'Enter the 8 digits from the e-mail.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    changeEmail: 'Change address',
+  },
+  account: {
+    displayName: 'Display name',
+    chooseName: 'Choose a display name',
+    changeName: 'Change display name',
+    nameHint: 'Shown with your comments. Votes and posts carry no name.',
+    needsName: 'Enter a display name.',
+    later: 'Later',
+    myPosts: 'My posts',
+    noPosts: 'No posts yet',
+    noPostsBody: 'Spots that you add from the map are listed here.',
+    signOut: 'Sign out',
+    delete: 'Delete account',
+    deleting: 'Deleting…',
+    deleteTitle: 'Delete your account?',
+    deleteBody:
+      'Your e-mail address, profile, votes and favourites are deleted. This cannot be undone.\n\nYour spots, comments, suggestions and reports stay, as from a “former user”. Delete any comment that you do not want to stay first.',
+    deleteForGood: 'Delete for good',
+    deleted: 'Your account was deleted.',
+  },
+  settings: {
+    language: 'Language',
+    languages: {device: 'Same as device', ja: '日本語', en: 'English'},
+    analytics: 'Share usage analytics',
+    analyticsHint: 'Which features are used. Never where, or by whom.',
+    rate: 'Rate the app',
+    blocked: 'Blocked people',
+    noneBlocked: 'Nobody is blocked',
+    noneBlockedBody:
+      'To stop seeing someone’s comments, block them from the menu beside one.',
+    unblock: 'Unblock',
+    version: 'Version {{version}}',
+  },
+};

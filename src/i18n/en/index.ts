@@ -1,0 +1,13 @@
+import {account} from './account';
+import {common} from './common';
+import {contributing} from './contributing';
+import {notices} from './notices';
+import {spots} from './spots';
+
+export const en = {
+  ...common,
+  ...spots,
+  ...contributing,
+  ...account,
+  ...notices,
+};
