@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, Text, View} from 'react-native';
+
+import {type Position, statusOf} from '@hitoiki/domain';
+
+import type {KnownSpot} from '@/api/knownSpot';
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import ButtonRow from '@/components/ButtonRow';
+import DirectionsButton from '@/components/spots/DirectionsButton';
+import DoubtNote from '@/components/spots/DoubtNote';
+import StatusBadge from '@/components/spots/StatusBadge';
+import {useNow} from '@/hooks/useNow';
+import {
+  countsPhrase,
+  dayPhrase,
+  distancePhrase,
+  joinPhrases,
+} from '@/i18n/phrases';
+import {classes} from '@/theme/classes';
+import {floating} from '@/theme/tokens';
+
+import type {NearestPick} from '../nearestPick';
+
+interface Props {
+  spot: KnownSpot;
+  origin: Position | undefined;
+  mark: NearestPick['mark'] | undefined;
+}
+
+export default function SpotCard({spot, origin, mark}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const status = statusOf(spot);
+  const distance = distancePhrase(origin, spot);
+  const evidence = joinPhrases(
+    countsPhrase(t, spot),
+    spot.lastUsableAt &&
+      t('status.lastUsableBrief', {when: dayPhrase(t, spot.lastUsableAt, now)}),
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={t('map.selectedSpot')}
+      className={classes(
+        'shrink rounded-card border-2 bg-white',
+        status === 'warning' ? 'border-warning' : 'border-white',
+      )}
+      style={floating}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="gap-2 p-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <StatusBadge status={status} />
+          {mark && (
+            <AppText className="font-bold text-12 text-brand">
+              {t(`map.${mark}`)}
+            </AppText>
+          )}
+        </View>
+        <View className="gap-0.5">
+          <AppText numberOfLines={2} className="font-bold text-16 text-strong">
+            {spot.name}
+          </AppText>
+          <AppText className="text-13 text-muted">
+            <Text className="font-bold text-strong">{distance}</Text>
+            {distance ? ` · ${evidence}` : evidence}
+          </AppText>
+        </View>
+        <DoubtNote tally={spot} />
+        <ButtonRow>
+          <Button
+            look="outline"
+            label={t('map.details')}
+            onPress={() => navigation.navigate('SpotDetail', {spotId: spot.id})}
+          />
+          <DirectionsButton spot={spot} />
+        </ButtonRow>
+      </ScrollView>
+    </View>
+  );
+}
