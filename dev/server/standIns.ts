@@ -1,6 +1,7 @@
 import {type Clock, SIGN_IN_CODE_DIGITS} from '@hitoiki/domain';
 
 import type {Mail, Mailer} from '../../server/src/accounts/mailer';
+import type {MailedCode} from '../controls';
 
 export interface MovableClock extends Clock {
   offsetMs: number;
@@ -16,11 +17,6 @@ export function movableClock(base: Clock): MovableClock {
     },
   };
   return clock;
-}
-
-export interface MailedCode {
-  to: string;
-  code: string;
 }
 
 export interface Outbox extends Mailer {
