@@ -23,7 +23,11 @@ const appOn = platform => ({
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/src/**/*.test.ts?(x)', '<rootDir>/*.test.tsx'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/dev/testing/phone/libraryMocks.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/seedProperties.ts'],
   transform: {'\\.(m?js|jsx|tsx?)$': ['babel-jest', {caller: {platform}}]},
   transformIgnorePatterns: [
