@@ -8,6 +8,7 @@ import {runDailyJob} from './dailyJob/rules';
 import {createDrizzleStores} from './database/drizzleStores';
 import {migrateDatabase} from './database/migrations';
 import {exitWithMessage} from './exitWithMessage';
+import {importCommand} from './imports/command';
 import {withDatabase, withMigratedDatabase} from './withDatabase';
 
 interface Revocable {
@@ -34,7 +35,7 @@ program
   .command('recompute')
   .description('run the daily job now')
   .action(() =>
-    run(async context => `Recounted ${await runDailyJob(context)} spots.`),
+    run(async context => `Spots recounted: ${await runDailyJob(context)}`),
   );
 
 program
@@ -58,5 +59,7 @@ program
       return `${account} is ${revoke ? 'no longer' : 'now'} suspended.`;
     }),
   );
+
+program.addCommand(importCommand);
 
 program.parseAsync().catch(exitWithMessage);

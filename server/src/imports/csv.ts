@@ -1,0 +1,143 @@
+import {CsvError, type Options, parse} from 'csv-parse/sync';
+
+import {columnsNamed, usualColumns} from './headers';
+import type {ChosenColumns} from './options';
+import {Fault, type Sheet, textOf} from './sheet';
+
+const DELIMITERS = [',', '\t', ';', '|'];
+const MOST_TITLE_ROWS = 50;
+const HEAD_LENGTH = 100_000;
+
+const LENIENT: Options = {
+  record_delimiter: '\n',
+  relax_column_count: true,
+  relax_quotes: true,
+  trim: true,
+};
+
+const TOTAL = /^(?:[合総小]?計|(?:grand |sub)?totals?|sum):?$/i;
+const REMARK =
+  /^(?:[※*#©]|\/\/|\(?注[\d):]|出典|資料:|以上|合計|(?:source|notes?):|(?:total|generated|exported|updated|printed|end of)\b)|(?:現在|時点|更新|\d ?(?:件|[かヶカ箇]所|rows?|records?))\)?$/i;
+
+const SHIFTED = new Fault(
+  'it has more cells than the header (put quotation marks around text that holds the separator)',
+);
+
+interface Line {
+  number: number;
+  cells: string[];
+}
+
+interface Layout {
+  delimiter: string;
+  /** Which record the header is. */
+  at: number;
+  headers: string[];
+  /** The indexes of the columns that tell a spot from a remark. */
+  position: number[];
+  name: number[];
+}
+
+const filled = (cells: string[]) => cells.map(textOf).filter(Boolean);
+
+/** The header is the row that, split by some delimiter, names most of a spot. */
+function findLayout(text: string, chosen: ChosenColumns): Layout | undefined {
+  const indexesOf = (headers: string[], field: 'name' | 'lat' | 'lng') =>
+    (chosen[field]
+      ? columnsNamed(headers, chosen[field])
+      : usualColumns(headers, field)
+    ).map(column => column.index);
+
+  const layouts = DELIMITERS.flatMap(delimiter =>
+    parse(text.slice(0, HEAD_LENGTH), {
+      ...LENIENT,
+      delimiter,
+      to: MOST_TITLE_ROWS + 1,
+      skip_records_with_error: true,
+    }).map((cells, at) => {
+      const headers = cells.map(textOf);
+      const position = [
+        ...indexesOf(headers, 'lat'),
+        ...indexesOf(headers, 'lng'),
+      ];
+      return {
+        delimiter,
+        at,
+        headers,
+        position,
+        name: indexesOf(headers, 'name'),
+      };
+    }),
+  );
+  const known = ({position, name}: Layout) => position.length + name.length;
+  const width = ({headers}: Layout) => filled(headers).length;
+  return layouts.sort((a, b) => known(b) - known(a) || width(b) - width(a))[0];
+}
+
+const quoteError = (line: number) =>
+  new Error(
+    `Line ${line}: a quotation mark is not closed, or has text after it. Put the whole cell in quotation marks, and double those inside it.`,
+  );
+
+/** A quotation mark left open takes the rows below into its cell. */
+function holdsRow(cell: string, {delimiter, position}: Layout): boolean {
+  const pieces = cell.split('\n').flatMap(line => line.split(delimiter));
+  const degrees = pieces.filter(piece =>
+    /^[\s"]*-?\d+\.\d+[\s"]*$/.test(piece),
+  );
+  return position.length > 0 && degrees.length >= position.length;
+}
+
+function linesOf(text: string, layout: Layout): Line[] {
+  const lines: Line[] = [];
+  let number = 1;
+  try {
+    parse(text, {
+      ...LENIENT,
+      delimiter: layout.delimiter,
+      on_record(cells) {
+        const broken = cells.filter(cell => cell.includes('\n'));
+        if (broken.some(cell => holdsRow(cell, layout)))
+          throw quoteError(number);
+        lines.push({number, cells});
+        number += broken.join('').split('\n').length;
+        return null;
+      },
+    });
+  } catch (error) {
+    throw error instanceof CsvError ? quoteError(number) : error;
+  }
+  return lines;
+}
+
+/** An empty row, a total, a footnote, or the header again on a new page. */
+function isFurniture(cells: string[], {headers, position, name}: Layout) {
+  const has = (index: number) => textOf(cells[index]) !== '';
+  const first = textOf(cells.find(textOf)).normalize('NFKC');
+  if (position.some(has)) {
+    return (
+      TOTAL.test(first) ||
+      position.every(index => textOf(cells[index]) === headers[index])
+    );
+  }
+  const isUnnamedScrap = !name.some(has) && filled(cells).length <= 1;
+  return isUnnamedScrap || TOTAL.test(first) || REMARK.test(first);
+}
+
+export function csvSheet(rawText: string, chosen: ChosenColumns): Sheet {
+  const text = rawText.replace(/\r\n?/g, '\n');
+  const layout = findLayout(text, chosen);
+  if (!layout) throw quoteError(1);
+
+  const rows = linesOf(text, layout)
+    .slice(layout.at + 1)
+    .filter(({cells}) => !isFurniture(cells, layout))
+    .map(({number, cells}) => ({
+      label: `line ${number}`,
+      cells,
+      position: cells.slice(layout.headers.length).some(textOf)
+        ? SHIFTED
+        : undefined,
+    }));
+  return {headers: layout.headers, rows, hasGeometry: false, isOsm: false};
+}

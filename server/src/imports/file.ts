@@ -1,0 +1,56 @@
+import {createReadStream} from 'node:fs';
+import {buffer} from 'node:stream/consumers';
+
+import {csvSheet} from './csv';
+import {jsonSheet} from './json';
+import type {ChosenColumns} from './options';
+import type {Sheet} from './sheet';
+
+const MAX_FILE_MB = 100;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
+
+const CONVERT_MAP =
+  'KML, other XML and shapefiles are not read. Convert the file to GeoJSON, for example with: ogr2ogr -t_srs EPSG:4326 list.geojson list.kml';
+const CONVERT_WORKBOOK =
+  'Workbooks and archives are not read. Save the sheet as "CSV UTF-8" from the spreadsheet program, or unpack the archive.';
+
+/** How ZIP (and so .xlsx and .ods), .xls and gzip files begin. */
+const PACKED = /^(?:504b0304|d0cf11e0|1f8b)/;
+
+export async function readText(file: string, encoding: string) {
+  // `end` is inclusive, so a file that is too large shows one byte too many.
+  const bytes = await buffer(
+    createReadStream(file, {end: MAX_FILE_BYTES}),
+  ).catch((cause: Error) => {
+    throw new Error(`Cannot read ${file}: ${cause.message}`, {cause});
+  });
+  if (bytes.length > MAX_FILE_BYTES) {
+    throw new Error(
+      `The file is larger than ${MAX_FILE_MB} MB. Split it, and import the parts with the same --source.`,
+    );
+  }
+  if (/\.(?:km[lz]|shp)$/i.test(file)) throw new Error(CONVERT_MAP);
+  if (
+    /\.(?:xls[xmb]?|ods)$/i.test(file) ||
+    PACKED.test(bytes.toString('hex', 0, 4))
+  ) {
+    throw new Error(CONVERT_WORKBOOK);
+  }
+
+  try {
+    return new TextDecoder(encoding, {fatal: true}).decode(bytes);
+  } catch (cause) {
+    throw new Error(
+      `The file is not ${encoding} text. Name its encoding: Japanese lists often need --encoding shift_jis, and Excel's "Unicode Text" needs --encoding utf-16le.`,
+      {cause},
+    );
+  }
+}
+
+export function sheetOf(text: string, chosen: ChosenColumns): Sheet {
+  if (!/\S/.test(text)) throw new Error('The file is empty.');
+  // A CSV's title may be in brackets too, so the first character is not enough.
+  if (/^\s*<(?:\?xml|kml|gpx|osm)/.test(text)) throw new Error(CONVERT_MAP);
+  const isJson = /^\s*(?:\{|\[\s*[[{\]"])/.test(text);
+  return isJson ? jsonSheet(text) : csvSheet(text, chosen);
+}
