@@ -1,0 +1,7 @@
+import {trigger} from 'react-native-haptic-feedback';
+
+import type {Haptics} from '@/services/services';
+
+export const haptics: Haptics = {
+  confirm: () => trigger('notificationSuccess'),
+};
