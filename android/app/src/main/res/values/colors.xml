@@ -1,0 +1,4 @@
+<!-- Written by `npm run draw:icons`. -->
+<resources>
+    <color name="brand">#2B4ACB</color>
+</resources>
