@@ -40,9 +40,12 @@ export function useArea(bounds: Bounds, filters: SpotFilters) {
     refetch,
     /** New bounds load by themselves. This reloads them if they are not new. */
     refresh: (next: Bounds) =>
-      queryClient.invalidateQueries({
-        queryKey: queryKeys.area(next, filters),
-        exact: true,
-      }),
+      queryClient.invalidateQueries(
+        {
+          queryKey: queryKeys.area(next, filters),
+          exact: true,
+        },
+        {cancelRefetch: false},
+      ),
   };
 }

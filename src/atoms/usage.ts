@@ -11,7 +11,11 @@ import {storedAtom} from './storedAtom';
 
 const SESSIONS_BEFORE_REVIEW = 5;
 
-const sessionsCountAtom = storedAtom<number>('sessionsCount', P.number, 0);
+export const sessionsCountAtom = storedAtom<number>(
+  'sessionsCount',
+  P.number,
+  0,
+);
 
 const reviewPromptedAtAtom = storedAtom<IsoTime | null>(
   'reviewPromptedAt',

@@ -1,4 +1,5 @@
 import {useCallback, useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
 
 import {MINUTE_MS} from '@hitoiki/domain';
 
@@ -13,7 +14,12 @@ export function useFromClock(
   const subscribe = useCallback(
     (check: () => void) => {
       const timer = setInterval(check, checkEveryMs);
-      return () => clearInterval(timer);
+      // Timers stand still while the app is in the background.
+      const returns = AppState.addEventListener('change', check);
+      return () => {
+        clearInterval(timer);
+        returns.remove();
+      };
     },
     [checkEveryMs],
   );

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {atom, useAtom, useSetAtom} from 'jotai';
+import {atom, useAtom, useAtomValue, useSetAtom} from 'jotai';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {VOTE_VALUES} from '@hitoiki/domain';
 
+import {isOfflineAtom} from '@/atoms/connection';
 import {type Trip, tripAtom} from '@/atoms/trip';
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
@@ -30,13 +31,15 @@ export default function TripBottomSheet() {
   const navigation = useNavigation();
   const [trip, setTrip] = useAtom(askedTripAtom);
   const reviewTrip = useSetAtom(reviewTripAtom);
+  const isOffline = useAtomValue(isOfflineAtom);
   const isInFront = useIsAppInFront();
 
   useEffect(() => {
     if (isInFront) reviewTrip();
   }, [isInFront, reviewTrip]);
 
-  if (!trip) return null;
+  // An answer could not be sent offline, so the question waits.
+  if (!trip || isOffline) return null;
   const close = () => setTrip(null);
 
   return (

@@ -27,6 +27,16 @@ export function newUserRecord(email: string, now: number): UserRecord {
 }
 
 export function ownProfile(record: UserRecord): User {
-  const {mailbox, isSuspended, createdAt, ...profile} = record;
-  return {...profile, createdAt: toIsoTime(createdAt)};
+  return {
+    id: record.id,
+    email: record.email,
+    displayName: record.displayName,
+    hasChosenName: record.hasChosenName,
+    isModerator: record.isModerator,
+    analyticsConsent: record.analyticsConsent,
+    ageNoticeAccepted: record.ageNoticeAccepted,
+    sessionsCount: record.sessionsCount,
+    reviewPromptedAt: record.reviewPromptedAt,
+    createdAt: toIsoTime(record.createdAt),
+  };
 }

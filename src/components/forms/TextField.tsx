@@ -1,5 +1,6 @@
 import {
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
   useController,
@@ -24,6 +25,8 @@ interface Props<Values extends FieldValues> extends TextInputProps {
   limit?: number;
   /** What to say when the text is missing or malformed. */
   whenInvalid?: string;
+  /** Another field whose rule depends on this one. */
+  affects?: FieldPath<Values>;
 }
 
 export default function TextField<Values extends FieldValues>({
@@ -33,13 +36,14 @@ export default function TextField<Values extends FieldValues>({
   hint,
   limit,
   whenInvalid,
+  affects,
   ...input
 }: Props<Values>) {
   const {t} = useTranslation();
   const {
     field: {ref, value, onChange, onBlur},
     fieldState: {error},
-  } = useController({control, name});
+  } = useController({control, name, rules: {deps: affects}});
 
   const problem = match(error?.type)
     .with(undefined, () => undefined)

@@ -52,7 +52,7 @@ export default function SpotFormFields({control, belowName}: Props) {
         hint={t('spotForm.needsWhereabouts')}
         whenInvalid={t('spotForm.needsWhereabouts')}
       />
-      <TextField {...text('entranceNote')} multiline />
+      <TextField {...text('entranceNote')} multiline affects="address" />
       <TextField {...text('hoursText')} />
       <ChipField
         label={t('field.condition')}

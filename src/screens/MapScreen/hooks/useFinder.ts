@@ -9,6 +9,7 @@ import {mapDestinationAtom, setSpotlight} from '@/api/spotlight';
 import {useArea} from '@/api/useArea';
 import {noteEventAtom} from '@/atoms/analytics';
 import {spotFiltersAtom} from '@/atoms/preferences';
+import {sessionsCountAtom} from '@/atoms/usage';
 import {useLocation} from '@/hooks/useLocation';
 import {visibleBounds} from '@/maps/viewport';
 import type {Camera} from '@/services/map';
@@ -42,6 +43,12 @@ export function useFinder() {
     awaitedFix.current = null;
     if (isWelcome) startAfresh(searchAround(fix));
   });
+
+  // A new session is like a launch: the person is probably somewhere else.
+  useEffect(
+    () => store.sub(sessionsCountAtom, () => (awaitedFix.current = 'asked')),
+    [store],
+  );
 
   function run(next: Search) {
     awaitedFix.current = null;
