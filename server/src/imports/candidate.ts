@@ -34,12 +34,14 @@ const TEXTS = [
 
 /** Six decimals are about 10 cm, and outlast a spreadsheet's rounding. */
 function keyOf(name: string, {lat, lng}: Position): string {
+  const letters = foldText(name).replace(/['"‘’“”]/g, '');
   return createHash('sha256')
-    .update(`${foldText(name)} ${lat.toFixed(6)} ${lng.toFixed(6)}`)
+    .update(`${letters} ${lat.toFixed(6)} ${lng.toFixed(6)}`)
     .digest('base64url');
 }
 
-const onOneLine = (text: string) => text.replace(/[ \t\n]+/g, ' ');
+// The ideographic space is part of how a Japanese name is written.
+const onOneLine = (text: string) => text.replace(/[^\S\u3000]+/g, ' ');
 
 /** Lays what the row's columns state over what is already `known` of it. */
 export function candidateOf(

@@ -110,18 +110,40 @@ function linesOf(text: string, layout: Layout): Line[] {
   return lines;
 }
 
-/** An empty row, a total, a footnote, or the header again on a new page. */
-function isFurniture(cells: string[], {headers, position, name}: Layout) {
-  const has = (index: number) => textOf(cells[index]) !== '';
-  const first = textOf(cells.find(textOf)).normalize('NFKC');
-  if (position.some(has)) {
-    return (
-      TOTAL.test(first) ||
-      position.every(index => textOf(cells[index]) === headers[index])
+/** The lines under the header, less blanks, totals, footnotes and page headers. */
+function dataLines(lines: Line[], {headers, position, name}: Layout): Line[] {
+  const anyOf = ({cells}: Line, indexes: number[]) =>
+    indexes.some(index => textOf(cells[index]));
+  const opening = ({cells}: Line) =>
+    textOf(cells.find(textOf)).normalize('NFKC');
+  // `end` is the last spot, and `gap` the first blank line below it.
+  const end = lines.findLastIndex(
+    line =>
+      anyOf(line, position) &&
+      filled(line.cells).length > 1 &&
+      !TOTAL.test(opening(line)),
+  );
+  const gap = lines.findIndex((line, at) => at > end && !opening(line));
+
+  return lines.filter((line, at) => {
+    const {cells} = line;
+    const texts = position.map(index => textOf(cells[index]));
+    if (at <= end && texts.every(Boolean)) {
+      return position.some((index, nth) => texts[nth] !== headers[index]);
+    }
+    // Any other line that has a name may be a spot, and is kept to be reported.
+    const isTrailer =
+      at > end &&
+      (cells.length === 1 ||
+        (gap >= 0 && at > gap && filled(cells).length === 1));
+    const isScrap = !anyOf(line, name) && filled(cells).length <= 1;
+    return !(
+      isTrailer ||
+      isScrap ||
+      TOTAL.test(opening(line)) ||
+      REMARK.test(opening(line))
     );
-  }
-  const isUnnamedScrap = !name.some(has) && filled(cells).length <= 1;
-  return isUnnamedScrap || TOTAL.test(first) || REMARK.test(first);
+  });
 }
 
 export function csvSheet(rawText: string, chosen: ChosenColumns): Sheet {
@@ -129,15 +151,13 @@ export function csvSheet(rawText: string, chosen: ChosenColumns): Sheet {
   const layout = findLayout(text, chosen);
   if (!layout) throw quoteError(1);
 
-  const rows = linesOf(text, layout)
-    .slice(layout.at + 1)
-    .filter(({cells}) => !isFurniture(cells, layout))
-    .map(({number, cells}) => ({
-      label: `line ${number}`,
-      cells,
-      position: cells.slice(layout.headers.length).some(textOf)
-        ? SHIFTED
-        : undefined,
-    }));
+  const lines = linesOf(text, layout).slice(layout.at + 1);
+  const rows = dataLines(lines, layout).map(({number, cells}) => ({
+    label: `line ${number}`,
+    cells,
+    position: cells.slice(layout.headers.length).some(textOf)
+      ? SHIFTED
+      : undefined,
+  }));
   return {headers: layout.headers, rows, hasGeometry: false, isOsm: false};
 }

@@ -1,11 +1,40 @@
-import {and, eq, isNotNull, isNull, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, isNotNull, isNull, sql} from 'drizzle-orm';
+import {toSnakeCase} from 'drizzle-orm/casing';
+import type {PgTable} from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 
 import {type Database, databaseOn} from '../database/connection';
-import {drizzleSpotStore} from '../spots/drizzleStore';
 import {spots} from '../spots/tables';
 import type {ImportStore, Neighbour} from './store';
 import {importedRows} from './tables';
+
+/** Sends the rows as one JSON value: `values()` takes far longer to build. */
+async function insertMany<Table extends PgTable>(
+  db: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+) {
+  const columns = Object.entries(getTableColumns(table))
+    .filter(([, column]) => !column.generatedIdentity)
+    .map(([key, column]) => ({key, column, name: toSnakeCase(key)}));
+  const records = rows.map((row: Record<string, unknown>) => {
+    const record: Record<string, unknown> = {};
+    for (const {key, column, name} of columns) {
+      record[name] =
+        row[key] === null ? null : column.mapToDriverValue(row[key]);
+    }
+    return record;
+  });
+
+  const names = sql.join(
+    columns.map(({name}) => sql.identifier(name)),
+    sql`, `,
+  );
+  await db.execute(sql`
+    insert into ${table} (${names})
+    select ${names}
+    from json_populate_recordset(null::${table}, ${JSON.stringify(records)})`);
+}
 
 function drizzleImportStore(db: Database): ImportStore {
   return {
@@ -39,12 +68,13 @@ function drizzleImportStore(db: Database): ImportStore {
           and ${isNotNull(spots.hiddenBy)} and ${isForeign}`);
       return rows;
     },
-    insertSpots: drizzleSpotStore(db).insert,
-    async insertLinks(source, links) {
-      await db.insert(importedRows).select(sql`
-        select key, ${source}, "spotId"
-        from json_to_recordset(${JSON.stringify(links)}) as link(key text, "spotId" uuid)`);
-    },
+    insertSpots: records => insertMany(db, spots, records),
+    insertLinks: (source, links) =>
+      insertMany(
+        db,
+        importedRows,
+        links.map(link => ({...link, source})),
+      ),
     async refreshStatistics() {
       await db.execute(sql`analyze ${spots}, ${importedRows}`);
     },
@@ -58,6 +88,9 @@ export function importTransaction<Result>(
 ): Promise<Result> {
   return databaseOn(pool).transaction(async db => {
     await db.execute(sql`lock table ${importedRows} in exclusive mode`);
+    // The planner overrates the search for neighbours, and would spend several
+    // times longer compiling it than running it.
+    await db.execute(sql`set local jit = off`);
     return work(drizzleImportStore(db));
   });
 }

@@ -17,6 +17,9 @@ const CONVERT_WORKBOOK =
 /** How ZIP (and so .xlsx and .ods), .xls and gzip files begin. */
 const PACKED = /^(?:504b0304|d0cf11e0|1f8b)/;
 
+/** Not a CSV's [title]. JSON under a comment is still to be refused as JSON. */
+const JSON_OPENING = /^\s*(?:(?:\/[/*]|```).*[\r\n]\s*)*(?:\{|\[\s*[[{\]"])/;
+
 export async function readText(file: string, encoding: string) {
   // `end` is inclusive, so a file that is too large shows one byte too many.
   const bytes = await buffer(
@@ -49,8 +52,6 @@ export async function readText(file: string, encoding: string) {
 
 export function sheetOf(text: string, chosen: ChosenColumns): Sheet {
   if (!/\S/.test(text)) throw new Error('The file is empty.');
-  // A CSV's title may be in brackets too, so the first character is not enough.
   if (/^\s*<(?:\?xml|kml|gpx|osm)/.test(text)) throw new Error(CONVERT_MAP);
-  const isJson = /^\s*(?:\{|\[\s*[[{\]"])/.test(text);
-  return isJson ? jsonSheet(text) : csvSheet(text, chosen);
+  return JSON_OPENING.test(text) ? jsonSheet(text) : csvSheet(text, chosen);
 }

@@ -25,7 +25,7 @@ export type Subject = keyof typeof USUAL_HEADERS;
 export const SUBJECTS = Object.keys(USUAL_HEADERS) as Subject[];
 
 const CATEGORY =
-  /(?:分類|種別|種類|区分|業種|かてごりー?|じゃんる|たいぷ|category|categories|type|kind|class|classification|genre|amenity)(?:名称?|name)?\d*$/;
+  /(?:分類|種別|種類|区分|業種|かてごりー?|じゃんる|たいぷ|category|categories|type|kind|class|classification|genre|amenity|smoking|喫煙可否)(?:名称?|name)?\d*$/;
 
 const BRACKETED = /[([【〔](.*?)[)\]】〕]/g;
 

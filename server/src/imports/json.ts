@@ -1,3 +1,5 @@
+import {foldText} from '@hitoiki/domain';
+
 import {middleOf, parsePosition} from './position';
 import {Fault, type Row, type Sheet, textOf} from './sheet';
 
@@ -34,7 +36,7 @@ function osmIdOf({id}: JsonObject, properties: JsonObject) {
       ? /^(node(?=\/)|way(?=\/)|relation(?=\/)|[nwr])\/?(\d+)$/
       : /^(node|way|relation)\/(\d+)$/;
   for (const spelling of spellings) {
-    const [, start, number] = pattern.exec(textOf(spelling)) ?? [];
+    const [, start, number] = pattern.exec(foldText(textOf(spelling))) ?? [];
     if (start)
       return `${OSM_KINDS.find(kind => kind.startsWith(start))}/${number}`;
   }
@@ -123,7 +125,14 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch (cause) {
     const {message} = cause as SyntaxError;
-    throw new Error(`The file is not valid JSON: ${message}`, {cause});
+    const [, offset] = /at position (\d+)$/.exec(message) ?? [];
+    const line = offset
+      ? ` (line ${text.slice(0, Number(offset)).split('\n').length})`
+      : '';
+    throw new Error(
+      `The file is not valid JSON: ${message.replace(/\s+/g, ' ')}${line}`,
+      {cause},
+    );
   }
 }
 
@@ -148,6 +157,10 @@ export function jsonSheet(text: string): Sheet {
     headers: [...headers],
     rows,
     hasGeometry: true,
-    isOsm: isOverpass || headers.has('amenity') || rows.some(row => row.osmId),
+    isOsm:
+      isOverpass ||
+      headers.has('amenity') ||
+      headers.has('smoking') ||
+      rows.some(row => row.osmId),
   };
 }

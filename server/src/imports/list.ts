@@ -23,7 +23,10 @@ const FAULTS_IN_REFUSAL = 5;
 
 function wantedRows(sheet: Sheet, columns: Columns, {where = []}: ListOptions) {
   const {rows, columns: filtered} = selectRows(sheet, where);
-  const sound = rows.filter(row => !(row.position instanceof Fault));
+  // A row that will be skipped anyway does not make a list mixed.
+  const sound = rows.filter(row =>
+    row.position ? !(row.position instanceof Fault) : textIn(row, columns.lat),
+  );
   const mixed = sheet.isOsm
     ? []
     : mixedCategories(sheet.headers, sound, [
@@ -89,6 +92,9 @@ export function readList(text: string, options: ListOptions = {}): List {
     throw new Error(
       ['No row can be used.', ...notes.slice(0, FAULTS_IN_REFUSAL)].join('\n'),
     );
+  }
+  if (candidates.length === 0) {
+    notes.push('No row has the OpenStreetMap tags of a smoking spot.');
   }
   const leftOut = sheet.rows.length - candidates.length - skipped;
   return {candidates, leftOut, skipped, notes};

@@ -30,12 +30,14 @@ export class Fault {
   constructor(readonly reason: string) {}
 }
 
+/** Zero-width spaces, and control characters other than white space. */
+const INVISIBLE = /[\u200b\ufeff]|[^\P{Cc}\s]/gu;
 const MEANS_NOTHING = /^(?:[-‐―—ー－]+|#?n\/a|null|なし)$/i;
 
 export function textOf(value: unknown): string {
   if (Array.isArray(value)) return value.map(textOf).join('; ');
   if (value === undefined || typeof value === 'object') return '';
-  const text = String(value).replaceAll('\u200b', '').trim();
+  const text = String(value).replace(INVISIBLE, '').trim();
   return MEANS_NOTHING.test(text) ? '' : text;
 }
 
