@@ -235,13 +235,13 @@ for (const kind of ['denied', 'off']) {
     await expect.poll(phone.rowNames).toEqual(['A far', 'Z near']);
     await expect(phone.row('Z near')).not.toContainText('50 m');
 
-    await phone.tap('Open settings');
+    await phone.tap(/Open settings/);
     expect(await phone.calls()).toEqual([`settings ${kind}`]);
     await phone.set({isInFront: false});
     await phone.set({location: standingAt(offset(0))});
     await stayAway(1000);
     await expect.poll(phone.rowNames).toEqual(['Z near', 'A far']);
-    await expect(phone.button('Open settings')).toBeHidden();
+    await expect(phone.button(/Open settings/)).toBeHidden();
   });
 }
 

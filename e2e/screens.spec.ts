@@ -167,7 +167,7 @@ for (const {name, words: w, locale, width, height, textScale} of SETTINGS) {
       release();
       await check('list-failed', phone.text(w.common.loadFailed));
       server.conditions.network = 'normal';
-      await phone.button(w.common.retry).first().click();
+      await phone.tap(w.common.retry);
       await check('list-empty', phone.button(w.map.clearFilters));
       await phone.tap(w.map.clearFilters);
       await expect.poll(phone.storage).toContain(DETAILS.verified);

@@ -6,7 +6,7 @@ import {classes} from '@/theme/classes';
 export default function AppText({className, ...props}: TextProps) {
   return (
     <Text
-      className={classes('font-regular text-15 text-body', className)}
+      className={classes('min-w-0 font-regular text-15 text-body', className)}
       {...props}
     />
   );

@@ -15,7 +15,7 @@ onBothStores(api => {
     const person = await api.signedIn();
     const {status, body} = await person.post('/spots', {
       ...FORM,
-      name: `　${'𠮷'.repeat(60)} `,
+      name: `\u3000${'𠮷'.repeat(60)} `,
     });
     expect(status).toBe(201);
     expect(body).toEqual({

@@ -87,6 +87,8 @@ export const contributing = {
       reports: 'Hidden by reports',
       moderator: 'Hidden by a moderator',
     },
+    aboutReports:
+      'Apply only closes a report. To take a spot off the map, use Hide spot.',
     seenByModerators: 'This spot is hidden. Only moderators can see it.',
     change: '{{field}}: from {{before}} to {{after}}',
     moved: 'Position (moves {{distance}})',

@@ -49,6 +49,7 @@ export const spots = {
     usable: '▲ usable',
     notUsable: '▼ not usable',
     today: 'Today',
+    notLoaded: 'The votes by day have not loaded yet.',
   },
   vote: {
     yours: 'Your vote',
@@ -68,6 +69,7 @@ export const spots = {
     map: 'Map',
     list: 'List',
     searchPlaceholder: 'Search by name or address',
+    search: 'Search',
     clearSearch: 'Clear the search',
     nothingFound: 'No spot matches that',
     nothingFoundBody:
@@ -89,8 +91,8 @@ export const spots = {
     clearFilters: 'Clear filters',
     location: {
       searching: 'Finding your location…',
-      denied: 'Allow location to see what is nearest.',
-      off: 'Turn location on to see what is nearest.',
+      denied: 'Location is not allowed',
+      off: 'Location is off',
     },
     openSettings: 'Open settings',
     youAreHere: 'Your location',

@@ -85,6 +85,8 @@ export const contributing = {
       restore: '再掲載',
     },
     hiddenBy: {reports: '報告により非表示', moderator: 'モデレーターが非表示'},
+    aboutReports:
+      '「承認」は報告を対応済みにするだけです。掲載をやめるには「スポットを非表示」を使います。',
     seenByModerators: '非表示中です。モデレーターにのみ表示されています。',
     change: '{{field}}：「{{before}}」から「{{after}}」へ',
     moved: '位置（{{distance}} 移動）',

@@ -47,6 +47,7 @@ export const spots = {
     usable: '▲ 使えた',
     notUsable: '▼ 使えない',
     today: '今日',
+    notLoaded: '日ごとの投票はまだ読み込まれていません',
   },
   vote: {
     yours: 'あなたの投票',
@@ -65,6 +66,7 @@ export const spots = {
     map: 'マップ',
     list: 'リスト',
     searchPlaceholder: '名前・住所で検索',
+    search: '検索',
     clearSearch: '検索をクリア',
     nothingFound: '見つかりませんでした',
     nothingFoundBody: '駅名や町名など、短い言葉でお試しください。',
@@ -83,8 +85,8 @@ export const spots = {
     clearFilters: '絞り込みを解除',
     location: {
       searching: '現在地を取得しています…',
-      denied: '位置情報を許可すると、近い順に探せます',
-      off: '位置情報をオンにすると、近い順に探せます',
+      denied: '位置情報が許可されていません',
+      off: '位置情報がオフです',
     },
     openSettings: '設定を開く',
     youAreHere: '現在地',
@@ -92,7 +94,7 @@ export const spots = {
     clusterWithVerified:
       'スポット{{size}}件、最近「使えた」と報告されたものを含む',
     selectedSpot: '選択中のスポット',
-    nearestUsable: '使える最寄り',
+    nearestUsable: '最寄りの使える場所',
     nearest: '最寄り',
     details: '詳細',
   },

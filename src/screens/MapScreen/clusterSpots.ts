@@ -5,7 +5,7 @@ import {type Position, statusOf} from '@hitoiki/domain';
 import type {KnownSpot} from '@/api/knownSpot';
 
 /** From here in, every spot shows its own icon. */
-export const STREET_ZOOM = 17;
+const STREET_ZOOM = 17;
 const OVERLAP_POINTS = 34;
 
 export interface Cluster extends Position {

@@ -8,6 +8,7 @@ import type {KnownSpot} from '@/api/knownSpot';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
+import IconButton from '@/components/IconButton';
 import DirectionsButton from '@/components/spots/DirectionsButton';
 import DoubtNote from '@/components/spots/DoubtNote';
 import StatusBadge from '@/components/spots/StatusBadge';
@@ -27,14 +28,19 @@ interface Props {
   spot: KnownSpot;
   origin: Position | undefined;
   mark: NearestPick['mark'] | undefined;
+  isCramped: boolean;
 }
 
-export default function SpotCard({spot, origin, mark}: Props) {
+export default function SpotCard({spot, origin, mark, isCramped}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const status = statusOf(spot);
   const distance = distancePhrase(origin, spot);
+  const details = {
+    label: t('map.details'),
+    onPress: () => navigation.navigate('SpotDetail', {spotId: spot.id}),
+  };
   const evidence = joinPhrases(
     countsPhrase(t, spot),
     spot.lastUsableAt &&
@@ -52,7 +58,8 @@ export default function SpotCard({spot, origin, mark}: Props) {
       style={floating}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerClassName="gap-2 p-3">
+        contentContainerClassName="gap-2 px-3 pt-3"
+        tabIndex={0}>
         <View className="flex-row flex-wrap items-center justify-between gap-1">
           <StatusBadge status={status} />
           {mark && (
@@ -71,15 +78,22 @@ export default function SpotCard({spot, origin, mark}: Props) {
           </AppText>
         </View>
         <DoubtNote tally={spot} />
-        <ButtonRow>
-          <Button
-            look="outline"
-            label={t('map.details')}
-            onPress={() => navigation.navigate('SpotDetail', {spotId: spot.id})}
-          />
-          <DirectionsButton spot={spot} />
-        </ButtonRow>
       </ScrollView>
+      <View className="px-3 pb-3 pt-2">
+        {isCramped ? (
+          <View className="flex-row gap-1">
+            <View className="flex-1">
+              <DirectionsButton spot={spot} />
+            </View>
+            <IconButton icon="info" {...details} />
+          </View>
+        ) : (
+          <ButtonRow>
+            <Button look="outline" {...details} />
+            <DirectionsButton spot={spot} />
+          </ButtonRow>
+        )}
+      </View>
     </View>
   );
 }

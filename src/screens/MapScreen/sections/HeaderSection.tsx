@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, TextInput, View} from 'react-native';
+import {ScrollView, TextInput, useWindowDimensions, View} from 'react-native';
 
 import type {SpotFilters} from '@hitoiki/domain';
 
@@ -31,6 +31,8 @@ export default function HeaderSection({
   onChangeFilters,
 }: Props) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < 350;
   const other = showsList ? 'map' : 'list';
 
   return (
@@ -50,7 +52,7 @@ export default function HeaderSection({
           <TextInput
             role="searchbox"
             aria-label={t('map.searchPlaceholder')}
-            placeholder={t('map.searchPlaceholder')}
+            placeholder={t(isNarrow ? 'map.search' : 'map.searchPlaceholder')}
             placeholderTextColor={colors.muted}
             value={text}
             onChangeText={onChangeText}

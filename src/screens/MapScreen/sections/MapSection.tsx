@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 import {View} from 'react-native';
 
 import IconButton from '@/components/IconButton';
+import {classes} from '@/theme/classes';
 
 import CardDeck from '../components/CardDeck';
 import MapNotice from '../components/MapNotice';
@@ -9,6 +10,9 @@ import SpotCard from '../components/SpotCard';
 import SpotMap from '../components/SpotMap';
 import type {Finder} from '../hooks/useFinder';
 import {useMapActions} from '../hooks/useMapActions';
+
+/** Below this, as on a small phone with large text, the controls draw in. */
+const ROOMY_MAP_HEIGHT = 480;
 
 interface Props {
   finder: Finder;
@@ -19,10 +23,13 @@ export default function MapSection({finder, isCovered}: Props) {
   const {view, spots, selected, pick, location} = finder;
   const {addSpot, locate} = useMapActions(finder);
 
+  const isCramped = (view.size?.height ?? Infinity) < ROOMY_MAP_HEIGHT;
+  const isLaidOut = view.size !== undefined;
+
   const revealSelected = useEffectEvent(() => {
     if (selected && !view.hasPersonMoved) view.reveal(selected);
   });
-  useEffect(() => revealSelected(), [selected?.id]);
+  useEffect(() => revealSelected(), [isLaidOut, selected?.id]);
 
   return (
     <View
@@ -31,15 +38,17 @@ export default function MapSection({finder, isCovered}: Props) {
       onLayout={view.onLayout}>
       <SpotMap finder={finder} />
       {!isCovered && (
-        <View
-          pointerEvents="box-none"
-          className="absolute inset-0 justify-end pt-2">
+        <View pointerEvents="box-none" className="absolute inset-0 pt-2">
           <View
             pointerEvents="box-none"
-            className="absolute left-5 right-5 top-4 items-center">
+            className="grow items-center px-5 py-1">
             <MapNotice finder={finder} />
           </View>
-          <View className="mb-4 mr-5 gap-2 self-end">
+          <View
+            className={classes(
+              'mb-4 mr-5 gap-2 self-end',
+              isCramped && 'mb-2 flex-row',
+            )}>
             <IconButton isFloating icon="addSpot" {...addSpot} />
             <IconButton isFloating icon="locate" {...locate} />
           </View>
@@ -51,6 +60,7 @@ export default function MapSection({finder, isCovered}: Props) {
               <SpotCard
                 spot={selected}
                 origin={location.fix}
+                isCramped={isCramped}
                 mark={pick?.spotId === selected.id ? pick.mark : undefined}
               />
             </CardDeck>

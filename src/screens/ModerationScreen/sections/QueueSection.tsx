@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {QueueItems, QueueName} from '@/api/routes';
 import {useQueue} from '@/api/useModeration';
+import Banner from '@/components/Banner';
 import FreshnessBanner from '@/components/FreshnessBanner';
 import LoadedList from '@/components/LoadedList';
 import Message from '@/components/Message';
@@ -31,6 +32,11 @@ export default function QueueSection<Name extends QueueName>({
         // The key stops a recycled row from keeping another item's busy state.
         renderItem={({item}) => <Item key={item.id} item={item} />}
         onEndReached={() => hasNextPage && void fetchNextPage()}
+        ListHeaderComponent={
+          name === 'reports' ? (
+            <Banner icon="info" text={t('moderation.aboutReports')} />
+          ) : null
+        }
         ListFooterComponent={more}
         whenEmpty={
           more ?? <Message icon="check" title={t(`moderation.empty.${name}`)} />

@@ -40,7 +40,16 @@ export default function StatusCard({tally, votes}: Props) {
           </AppText>
         </View>
       </View>
-      {votes && <VoteStrip votes={votes} now={now} />}
+      {votes ? (
+        <VoteStrip votes={votes} now={now} />
+      ) : (
+        // As tall as the strip, so that Directions does not move under a thumb.
+        <View className="min-h-[66px] justify-center">
+          <AppText className="text-center text-12">
+            {t('strip.notLoaded')}
+          </AppText>
+        </View>
+      )}
       <AppText className="text-13">
         <Text className="font-bold text-warning">{doubtReason(t, tally)}</Text>
         {statusReason(t, tally, now)}

@@ -22,7 +22,7 @@ export default function StatusSection({spot, extras}: Props) {
   const distance = distancePhrase(useLocation().fix, spot);
 
   return (
-    <View className="gap-2.5 px-5">
+    <View className="gap-2.5 px-5 pt-1.5">
       <View className="mb-1">
         <AppText role="heading" className="font-bold text-20 text-strong">
           {spot.name}
