@@ -28,15 +28,17 @@ const reactNative = (...args: string[]) =>
     {cwd: ROOT, encoding: 'utf8'},
   );
 
+const isNativeLibrary = (name: string) =>
+  name !== 'react-native' &&
+  readdirSync(path.join(ROOT, 'node_modules', name)).some(file =>
+    file.endsWith('.podspec'),
+  );
+
 function linkingProblems(): string[] {
   const linked = JSON.parse(reactNative('config')) as {
     dependencies: Record<string, {platforms: Record<Platform, object | null>}>;
   };
-  const libraries = Object.keys(dependencies).filter(name =>
-    readdirSync(path.join(ROOT, 'node_modules', name)).some(file =>
-      file.endsWith('.podspec'),
-    ),
-  );
+  const libraries = Object.keys(dependencies).filter(isNativeLibrary);
   console.log(`autolinking: ${libraries.length} native libraries`);
   return libraries.flatMap(name =>
     PLATFORMS.filter(it => !linked.dependencies[name]?.platforms[it]).map(
@@ -56,7 +58,6 @@ function bundleProblems(platform: Platform, folder: string): string[] {
     '--minify=false',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
-    `--sourcemap-sources-root=${ROOT}`,
     `--assets-dest=${folder}`,
   );
   execFileSync(HERMESC, [
@@ -67,9 +68,10 @@ function bundleProblems(platform: Platform, folder: string): string[] {
     bundle,
   ]);
 
-  const {sources} = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as {
+  const map = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as {
     sources: string[];
   };
+  const sources = map.sources.map(source => path.relative(ROOT, source));
   const megabytes = readFileSync(`${bundle}.hbc`).length / 1e6;
   console.log(
     `${platform}: ${sources.length} modules, ${megabytes.toFixed(1)} MB of bytecode`,
