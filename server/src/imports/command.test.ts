@@ -95,6 +95,12 @@ describe('files', () => {
     expect(await names()).toEqual(['駅']);
   });
 
+  test("keeps Windows-1252's own punctuation", async () => {
+    const bytes = Buffer.from('name,lat,lng\nJo\x92s caf\xe9,35,139', 'latin1');
+    await run(bytes, '--encoding', 'windows-1252');
+    expect(await names()).toEqual(['Jo’s café']);
+  });
+
   test.each([
     ['list.xlsx', '', 'CSV UTF-8'],
     ['renamed.csv', 'PK\x03\x04', 'CSV UTF-8'],

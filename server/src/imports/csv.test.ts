@@ -67,13 +67,14 @@ test('no mix of layouts changes the result', () => {
     quote: fc.constantFrom('', '"'),
     above: fc.subarray(['喫煙所一覧', '', '4月1日現在,,,']),
     between: fc.subarray(['', ',,,', '※屋外のみ']),
-    below: fc.subarray([
-      '合計,2件,,',
-      '以上',
-      '',
-      '環境課,,,',
-      'Source: the city',
-    ]),
+    below: fc
+      .subarray([
+        ['合計,2件,,'],
+        ['以上'],
+        ['', '環境課,,,'],
+        ['Source: the city'],
+      ])
+      .map(trailers => trailers.flat()),
   });
   fc.assert(
     fc.property(

@@ -30,14 +30,15 @@ interface Line {
 
 interface Layout {
   delimiter: string;
-  /** Which record the header is. */
-  at: number;
+  /** The line on which the header ends. */
+  headerEnd: number;
   headers: string[];
   /** The indexes of the columns that tell a spot from a remark. */
   position: number[];
   name: number[];
 }
 
+const heightOf = (cells: string[]) => cells.join('').split('\n').length;
 const filled = (cells: string[]) => cells.map(textOf).filter(Boolean);
 
 /** The header is the row that, split by some delimiter, names most of a spot. */
@@ -48,27 +49,25 @@ function findLayout(text: string, chosen: ChosenColumns): Layout | undefined {
       : usualColumns(headers, field)
     ).map(column => column.index);
 
-  const layouts = DELIMITERS.flatMap(delimiter =>
-    parse(text.slice(0, HEAD_LENGTH), {
-      ...LENIENT,
+  const head = text.slice(0, HEAD_LENGTH);
+  const layouts = DELIMITERS.flatMap(delimiter => {
+    const options = {
       delimiter,
       to: MOST_TITLE_ROWS + 1,
       skip_records_with_error: true,
-    }).map((cells, at) => {
+    };
+    let headerEnd = 0;
+    return parse(head, {...LENIENT, ...options}).map(cells => {
+      headerEnd += heightOf(cells);
       const headers = cells.map(textOf);
       const position = [
         ...indexesOf(headers, 'lat'),
         ...indexesOf(headers, 'lng'),
       ];
-      return {
-        delimiter,
-        at,
-        headers,
-        position,
-        name: indexesOf(headers, 'name'),
-      };
-    }),
-  );
+      const name = indexesOf(headers, 'name');
+      return {delimiter, headerEnd, headers, position, name};
+    });
+  });
   const known = ({position, name}: Layout) => position.length + name.length;
   const width = ({headers}: Layout) => filled(headers).length;
   return layouts.sort((a, b) => known(b) - known(a) || width(b) - width(a))[0];
@@ -90,17 +89,19 @@ function holdsRow(cell: string, {delimiter, position}: Layout): boolean {
 
 function linesOf(text: string, layout: Layout): Line[] {
   const lines: Line[] = [];
-  let number = 1;
+  let number = layout.headerEnd + 1;
   try {
     parse(text, {
       ...LENIENT,
       delimiter: layout.delimiter,
+      from_line: number,
       on_record(cells) {
         const broken = cells.filter(cell => cell.includes('\n'));
-        if (broken.some(cell => holdsRow(cell, layout)))
+        if (broken.some(cell => holdsRow(cell, layout))) {
           throw quoteError(number);
+        }
         lines.push({number, cells});
-        number += broken.join('').split('\n').length;
+        number += heightOf(broken);
         return null;
       },
     });
@@ -151,13 +152,14 @@ export function csvSheet(rawText: string, chosen: ChosenColumns): Sheet {
   const layout = findLayout(text, chosen);
   if (!layout) throw quoteError(1);
 
-  const lines = linesOf(text, layout).slice(layout.at + 1);
-  const rows = dataLines(lines, layout).map(({number, cells}) => ({
-    label: `line ${number}`,
-    cells,
-    position: cells.slice(layout.headers.length).some(textOf)
-      ? SHIFTED
-      : undefined,
-  }));
+  const rows = dataLines(linesOf(text, layout), layout).map(
+    ({number, cells}) => ({
+      label: `line ${number}`,
+      cells,
+      position: cells.slice(layout.headers.length).some(textOf)
+        ? SHIFTED
+        : undefined,
+    }),
+  );
   return {headers: layout.headers, rows, hasGeometry: false, isOsm: false};
 }

@@ -1,5 +1,4 @@
 import {createReadStream} from 'node:fs';
-import {buffer} from 'node:stream/consumers';
 
 import {csvSheet} from './csv';
 import {jsonSheet} from './json';
@@ -20,34 +19,47 @@ const PACKED = /^(?:504b0304|d0cf11e0|1f8b)/;
 /** Not a CSV's [title]. JSON under a comment is still to be refused as JSON. */
 const JSON_OPENING = /^\s*(?:(?:\/[/*]|```).*[\r\n]\s*)*(?:\{|\[\s*[[{\]"])/;
 
-export async function readText(file: string, encoding: string) {
-  // `end` is inclusive, so a file that is too large shows one byte too many.
-  const bytes = await buffer(
-    createReadStream(file, {end: MAX_FILE_BYTES}),
-  ).catch((cause: Error) => {
-    throw new Error(`Cannot read ${file}: ${cause.message}`, {cause});
-  });
-  if (bytes.length > MAX_FILE_BYTES) {
-    throw new Error(
-      `The file is larger than ${MAX_FILE_MB} MB. Split it, and import the parts with the same --source.`,
-    );
+async function* chunksOf(file: string): AsyncGenerator<Buffer> {
+  try {
+    yield* createReadStream(file);
+  } catch (cause) {
+    throw new Error(`Cannot read ${file}: ${(cause as Error).message}`, {
+      cause,
+    });
   }
+}
+
+export async function readText(file: string, encoding: string) {
   if (/\.(?:km[lz]|shp)$/i.test(file)) throw new Error(CONVERT_MAP);
-  if (
-    /\.(?:xls[xmb]?|ods)$/i.test(file) ||
-    PACKED.test(bytes.toString('hex', 0, 4))
-  ) {
-    throw new Error(CONVERT_WORKBOOK);
+  if (/\.(?:xls[xmb]?|ods)$/i.test(file)) throw new Error(CONVERT_WORKBOOK);
+
+  const decoder = new TextDecoder(encoding, {fatal: true});
+  function decode(chunk?: Buffer) {
+    try {
+      return decoder.decode(chunk, {stream: chunk !== undefined});
+    } catch (cause) {
+      throw new Error(
+        `The file is not ${encoding} text. Name its encoding: Japanese lists often need --encoding shift_jis, and Excel's "Unicode Text" needs --encoding utf-16le.`,
+        {cause},
+      );
+    }
   }
 
-  try {
-    return new TextDecoder(encoding, {fatal: true}).decode(bytes);
-  } catch (cause) {
-    throw new Error(
-      `The file is not ${encoding} text. Name its encoding: Japanese lists often need --encoding shift_jis, and Excel's "Unicode Text" needs --encoding utf-16le.`,
-      {cause},
-    );
+  let text = '';
+  let size = 0;
+  for await (const chunk of chunksOf(file)) {
+    if (size === 0 && PACKED.test(chunk.toString('hex', 0, 4))) {
+      throw new Error(CONVERT_WORKBOOK);
+    }
+    size += chunk.length;
+    if (size > MAX_FILE_BYTES) {
+      throw new Error(
+        `The file is larger than ${MAX_FILE_MB} MB. Split it, and import the parts with the same --source.`,
+      );
+    }
+    text += decode(chunk);
   }
+  return text + decode();
 }
 
 export function sheetOf(text: string, chosen: ChosenColumns): Sheet {
