@@ -10,9 +10,10 @@ import {createPhone} from './standIns';
 configure({asyncUtilTimeout: 20_000});
 
 // The query cache's timers run for minutes, and would keep Jest from exiting.
+const unref = (timer: unknown) => (timer as NodeJS.Timeout).unref();
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (run, ms) => setTimeout(() => run(), ms).unref(),
-  setInterval: (run, ms) => setInterval(() => run(), ms).unref(),
+  setTimeout: (run, ms) => unref(setTimeout(run, ms)),
+  setInterval: (run, ms) => unref(setInterval(run, ms)),
   clearTimeout,
   clearInterval,
 });
