@@ -73,7 +73,9 @@ export function candidateOf(
   for (const field of TEXTS) {
     const written = read(field) || (fields[field] ?? '');
     const text =
-      field === 'name' || field === 'address' ? onOneLine(written) : written;
+      field === 'name' || field === 'address'
+        ? onOneLine(written)
+        : written.replace(/\r\n?/g, '\n');
     const isLong = lengthOf(text) > MAX_LENGTH[field];
     if (isLong) report(`${field} was cut to ${MAX_LENGTH[field]} characters`);
     fields[field] = isLong ? cutToLength(text, MAX_LENGTH[field]) : text;

@@ -23,7 +23,10 @@ interface Options extends ListOptions {
 }
 
 function onProgress(step: string, done: number, total: number) {
-  if (total > BATCH_SIZE) console.error(`${step} ${done} of ${total} rows`);
+  const tenths = (rows: number) => Math.floor((10 * rows) / total);
+  if (total > BATCH_SIZE && tenths(done) > tenths(done - BATCH_SIZE)) {
+    console.error(`${step} ${done} of ${total} rows`);
+  }
 }
 
 async function runImport(file: string, options: Options) {

@@ -4,12 +4,13 @@ import {columnsNamed, usualColumns} from './headers';
 import type {ChosenColumns} from './options';
 import {Fault, type Sheet, textOf} from './sheet';
 
+const LINE_BREAK = /\r\n?|\n/;
 const DELIMITERS = [',', '\t', ';', '|'];
 const MOST_TITLE_ROWS = 50;
 const HEAD_LENGTH = 100_000;
 
 const LENIENT: Options = {
-  record_delimiter: '\n',
+  record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
   trim: true,
@@ -38,7 +39,7 @@ interface Layout {
   name: number[];
 }
 
-const heightOf = (cells: string[]) => cells.join('').split('\n').length;
+const heightOf = (cells: string[]) => cells.join().split(LINE_BREAK).length;
 const filled = (cells: string[]) => cells.map(textOf).filter(Boolean);
 
 /** The header is the row that, split by some delimiter, names most of a spot. */
@@ -80,23 +81,26 @@ const quoteError = (line: number) =>
 
 /** A quotation mark left open takes the rows below into its cell. */
 function holdsRow(cell: string, {delimiter, position}: Layout): boolean {
-  const pieces = cell.split('\n').flatMap(line => line.split(delimiter));
+  const pieces = cell.split(LINE_BREAK).flatMap(line => line.split(delimiter));
   const degrees = pieces.filter(piece =>
     /^[\s"]*-?\d+\.\d+[\s"]*$/.test(piece),
   );
   return position.length > 0 && degrees.length >= position.length;
 }
 
+/** Starts under the header: the parser is slow on rows unlike its first. */
 function linesOf(text: string, layout: Layout): Line[] {
   const lines: Line[] = [];
   let number = layout.headerEnd + 1;
+  const top = new RegExp(
+    `^(?:[^]*?(?:${LINE_BREAK.source}|$)){${layout.headerEnd}}`,
+  );
   try {
-    parse(text, {
+    parse(text.replace(top, ''), {
       ...LENIENT,
       delimiter: layout.delimiter,
-      from_line: number,
       on_record(cells) {
-        const broken = cells.filter(cell => cell.includes('\n'));
+        const broken = cells.filter(cell => LINE_BREAK.test(cell));
         if (broken.some(cell => holdsRow(cell, layout))) {
           throw quoteError(number);
         }
@@ -147,8 +151,7 @@ function dataLines(lines: Line[], {headers, position, name}: Layout): Line[] {
   });
 }
 
-export function csvSheet(rawText: string, chosen: ChosenColumns): Sheet {
-  const text = rawText.replace(/\r\n?/g, '\n');
+export function csvSheet(text: string, chosen: ChosenColumns): Sheet {
   const layout = findLayout(text, chosen);
   if (!layout) throw quoteError(1);
 

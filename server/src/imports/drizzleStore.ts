@@ -8,32 +8,25 @@ import {spots} from '../spots/tables';
 import type {ImportStore, Neighbour} from './store';
 import {importedRows} from './tables';
 
-/** Sends the rows as one JSON value: `values()` takes far longer to build. */
+/** Sends each column as one array: `values()` takes far longer to build. */
 async function insertMany<Table extends PgTable>(
   db: Database,
   table: Table,
   rows: Table['$inferInsert'][],
 ) {
-  const columns = Object.entries(getTableColumns(table))
-    .filter(([, column]) => !column.generatedIdentity)
-    .map(([key, column]) => ({key, column, name: toSnakeCase(key)}));
-  const records = rows.map((row: Record<string, unknown>) => {
-    const record: Record<string, unknown> = {};
-    for (const {key, column, name} of columns) {
-      record[name] =
-        row[key] === null ? null : column.mapToDriverValue(row[key]);
-    }
-    return record;
-  });
-
-  const names = sql.join(
-    columns.map(({name}) => sql.identifier(name)),
-    sql`, `,
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([, column]) => !column.generatedIdentity,
   );
-  await db.execute(sql`
-    insert into ${table} (${names})
-    select ${names}
-    from json_populate_recordset(null::${table}, ${JSON.stringify(records)})`);
+  const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
+  const arrays = columns.map(([key, column]) => {
+    const values = rows.map((row: Record<string, unknown>) =>
+      row[key] === null ? null : column.mapToDriverValue(row[key]),
+    );
+    return sql`unnest(${sql.param(values)}::text[])::${sql.raw(column.getSQLType())}`;
+  });
+  await db.execute(
+    sql`insert into ${table} ${names} select ${sql.join(arrays, sql`, `)}`,
+  );
 }
 
 function drizzleImportStore(db: Database): ImportStore {

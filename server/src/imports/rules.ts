@@ -3,7 +3,7 @@ import type {Candidate} from './candidate';
 import type {ImportStore, Link} from './store';
 import {findTwins} from './twins';
 
-export const BATCH_SIZE = 2000;
+export const BATCH_SIZE = 500;
 
 export interface Run {
   source: string;
