@@ -51,7 +51,8 @@ export function candidateOf(
   report: (note: string) => void,
 ): Candidate | Fault {
   const read = (subject: keyof Columns) => textIn(row, columns[subject]);
-  const fields = {...known};
+  // Not a leading spread: V8 gives each such copy a shape of its own as it grows.
+  const fields: SpotChanges = {tags: [], ...known};
 
   if (read('type')) {
     fields.type = typeNamed(read('type'));

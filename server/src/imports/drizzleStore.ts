@@ -66,7 +66,7 @@ function drizzleImportStore(db: Database): ImportStore {
       insertMany(
         db,
         importedRows,
-        links.map(link => ({...link, source})),
+        links.map(({key, spotId}) => ({key, source, spotId})),
       ),
     async refreshStatistics() {
       await db.execute(sql`analyze ${spots}, ${importedRows}`);

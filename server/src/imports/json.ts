@@ -55,7 +55,7 @@ function featureRow(feature: JsonObject, index: number): Row {
     ? {...others, ...tags}
     : objectOf(feature.properties);
   const {type, coordinates} = objectOf(feature.geometry);
-  const row = {
+  const row: Row = {
     label: `feature ${index + 1}`,
     cells,
     osmId: osmIdOf(feature, cells),
@@ -65,11 +65,11 @@ function featureRow(feature: JsonObject, index: number): Row {
     type === 'GeometryCollection' ||
     (type === 'MultiPoint' && arrayOf(coordinates).length > 1)
   ) {
-    return {...row, position: new Fault(`a ${type} is not one position`)};
+    row.position = new Fault(`a ${type} is not one position`);
+  } else if (coordinates) {
+    row.position = middleOf(cornersOf(coordinates));
   }
-  return coordinates
-    ? {...row, position: middleOf(cornersOf(coordinates))}
-    : row;
+  return row;
 }
 
 function geoJsonRows(document: JsonObject): Row[] {

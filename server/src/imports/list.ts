@@ -67,8 +67,11 @@ export function readList(text: string, options: ListOptions = {}): List {
         ? row.position
         : parsePosition(textIn(row, columns.lat), textIn(row, columns.lng));
     if (position instanceof Fault) return position;
-    return candidateOf(row, columns, {...stated, ...position}, note =>
-      notes.push(`Note on ${row.label}: ${note}.`),
+    return candidateOf(
+      row,
+      columns,
+      {lat: position.lat, lng: position.lng, ...stated},
+      note => notes.push(`Note on ${row.label}: ${note}.`),
     );
   }
 
