@@ -22,7 +22,7 @@ export default function Chip({isOn, ...props}: Props) {
       <View
         className={classes(
           'flex-row items-center gap-1 rounded-full border px-3 py-[7px]',
-          isOn ? 'border-strong bg-strong' : 'border-hairline bg-white',
+          isOn ? 'border-strong bg-strong' : 'border-line bg-white',
         )}>
         {isOn && <Icon name="check" size={16} color="white" />}
         <AppText

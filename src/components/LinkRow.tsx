@@ -16,7 +16,7 @@ export default function LinkRow({label, value, isDestructive, onPress}: Props) {
     <Tappable
       role="button"
       label={value ? `${label}, ${value}` : label}
-      className="min-h-14 flex-row items-center gap-2 border-b border-hairline px-5 py-3"
+      className="min-h-14 flex-row items-center gap-2 border-b border-line px-5 py-3"
       onPress={onPress}>
       <AppText
         className={classes(

@@ -66,7 +66,7 @@ export default function Screen({
         )}
         <View className="flex-1">{children}</View>
         {footer && (
-          <View className="border-t border-hairline px-5 py-3">{footer}</View>
+          <View className="border-t border-line px-5 py-3">{footer}</View>
         )}
       </KeyboardAvoidingView>
     </View>

@@ -24,7 +24,7 @@ export default function TabStrip({
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-hairline bg-white"
+      className="flex-row border-t border-line bg-white"
       style={{paddingBottom: insets.bottom}}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;

@@ -6,7 +6,7 @@ export const colors = {
   body: '#3B3F4A',
   muted: '#666B78',
   fill: '#F4F5F8',
-  hairline: '#E6E8ED',
+  line: '#E6E8ED',
   control: '#8A8F9C',
   verified: '#0A7138',
   'verified-tint': '#E4F5EA',

@@ -65,8 +65,9 @@ export default function TextField<Values extends FieldValues>({
         placeholderTextColor={colors.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={classes(
-          'rounded-control border px-3 py-2.5 font-regular text-16 text-strong',
-          input.multiline ? 'min-h-24' : 'min-h-12',
+          'rounded-control border px-3 py-2.5 font-regular text-strong',
+          // A line height pushes the text of a one-line field off centre on iOS.
+          input.multiline ? 'min-h-24 text-16' : 'min-h-12 [font-size:1rem]',
           problem ? 'border-warning' : 'border-control',
         )}
         {...input}

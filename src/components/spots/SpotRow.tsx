@@ -45,7 +45,7 @@ function SpotRow({spot, distance, onPress}: Props) {
     <Tappable
       role="button"
       label={spoken.filter(Boolean).join(', ')}
-      className="flex-row gap-3 border-b border-hairline px-5 py-4"
+      className="flex-row gap-3 border-b border-line px-5 py-4"
       onPress={() => onPress(spot)}>
       <StatusIcon status={status} size={26} />
       <View className="flex-1 gap-1.5">

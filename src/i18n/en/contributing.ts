@@ -12,7 +12,7 @@ export const contributing = {
   },
   spotForm: {
     pin: 'The spot’s pin',
-    pinHint: 'Drag the pin, or tap the map to place it.',
+    pinHint: 'Tap the map to place the pin, or hold and drag it.',
     pinProblem: {
       outOfView: 'The pin is out of view. Tap the map to place it.',
       tooFar: 'The pin must be within 2 km of where you are.',

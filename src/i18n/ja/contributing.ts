@@ -12,7 +12,7 @@ export const contributing = {
   },
   spotForm: {
     pin: 'スポットのピン',
-    pinHint: 'ピンをドラッグするか、地図をタップしてください',
+    pinHint: '地図をタップするか、ピンを長押しして動かしてください',
     pinProblem: {
       outOfView:
         'ピンが表示範囲の外にあります。地図をタップして置き直してください。',

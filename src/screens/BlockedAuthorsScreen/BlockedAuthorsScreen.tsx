@@ -25,7 +25,7 @@ export default function BlockedAuthorsScreen() {
           {blocked.map(author => (
             <View
               key={author.id}
-              className="flex-row items-center border-b border-hairline py-1 pl-5 pr-2">
+              className="flex-row items-center border-b border-line py-1 pl-5 pr-2">
               <AppText className="flex-1 font-medium text-strong">
                 {author.displayName}
               </AppText>

@@ -25,7 +25,7 @@ export default function ModerationScreen() {
       <SignedInOnly>
         <View
           role="tablist"
-          className="flex-row flex-wrap border-b border-hairline px-3">
+          className="flex-row flex-wrap border-b border-line px-3">
           {QUEUES.map(name => (
             <Tappable
               key={name}

@@ -27,7 +27,7 @@ export default function SettingsScreen() {
   return (
     <Screen title={t('tab.Settings')}>
       <ScrollView>
-        <View className="border-b border-hairline px-5 pb-3 pt-2">
+        <View className="border-b border-line px-5 pb-3 pt-2">
           <ChipField
             label={t('settings.language')}
             options={LANGUAGE_CHOICES}
@@ -41,7 +41,7 @@ export default function SettingsScreen() {
           hint={t('settings.analyticsHint')}
           isOn={consents}
           onChange={setConsents}
-          className="border-b border-hairline px-5"
+          className="border-b border-line px-5"
         />
         <LinkRow
           label={t('settings.blocked')}

@@ -12,7 +12,7 @@ export default function UnlistedRow({spotId}: {spotId: string}) {
   const gate = useWriteGate();
   const changeFavourites = useChangeFavourites();
   return (
-    <View className="flex-row items-center gap-3 border-b border-hairline py-2 pl-5 pr-2">
+    <View className="flex-row items-center gap-3 border-b border-line py-2 pl-5 pr-2">
       <Icon name="hidden" size={26} color="muted" />
       <AppText className="flex-1 text-16 text-muted">
         {t('spot.unlisted')}

@@ -36,7 +36,7 @@ export default function HeaderSection({
   const other = showsList ? 'map' : 'list';
 
   return (
-    <View className="gap-1 border-b border-hairline pb-1.5 pt-2">
+    <View className="gap-1 border-b border-line pb-1.5 pt-2">
       <View className="flex-row items-center gap-2 pl-4 pr-5">
         <Tappable
           role="button"
@@ -58,7 +58,7 @@ export default function HeaderSection({
             onChangeText={onChangeText}
             enterKeyHint="search"
             autoCapitalize="none"
-            className="min-h-11 min-w-0 flex-1 p-0 font-regular text-15 text-strong"
+            className="min-h-11 min-w-0 flex-1 p-0 font-regular text-strong [font-size:0.9375rem]"
           />
           {text !== '' && (
             <IconButton

@@ -31,7 +31,7 @@ export default function QueueCard({spot, acts, children}: Props) {
     <View
       role="group"
       aria-label={spot.name}
-      className="gap-2 border-b border-hairline px-5 pb-4 pt-2">
+      className="gap-2 border-b border-line px-5 pb-4 pt-2">
       <Tappable
         role="button"
         label={spot.name}

@@ -50,7 +50,7 @@ export default function AlternativeLink({spot, extras}: Props) {
     <Tappable
       role="button"
       label={`${lead}, ${alternative.name}`}
-      className="flex-row items-center gap-3 rounded-card border border-hairline px-4 py-2.5"
+      className="flex-row items-center gap-3 rounded-card border border-line px-4 py-2.5"
       onPress={() =>
         navigation.navigate('SpotDetail', {spotId: alternative.id})
       }>
