@@ -42,8 +42,8 @@ const zones = [
     message: 'Imports run one way. See docs/architecture.md.',
   })),
   {
-    target: './server/src/!(database)/!(drizzleStore|tables|command).ts',
-    from: inServer('{drizzleStore,drizzleStores,tables}'),
+    target: './server/src/!(database)/!(drizzleStore|sql|tables|command).ts',
+    from: inServer('{drizzleStore,drizzleStores,sql,tables}'),
     message: 'Routes and rules reach the database through a store interface.',
   },
   {
@@ -137,7 +137,11 @@ export default defineConfig(
   },
   {
     files: ['server/src/*/*.ts'],
-    ignores: [...TESTS, 'server/src/database/*', '**/{drizzleStore,tables}.ts'],
+    ignores: [
+      ...TESTS,
+      'server/src/database/*',
+      '**/{drizzleStore,sql,tables}.ts',
+    ],
     rules: forbidImports('drizzle-orm', 'pg'),
   },
   {

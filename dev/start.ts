@@ -17,14 +17,19 @@ async function main() {
     'select offset_ms from dev_clock order by id desc limit 1',
   );
 
-  await serve({
-    stores: createDrizzleStores(pool),
-    empty: () => emptyTables(pool),
-    clockOffsetMs: rows[0]?.offset_ms,
-    async saveClockOffset(ms) {
-      await pool.query('insert into dev_clock (offset_ms) values ($1)', [ms]);
+  const anySpot = await pool.query('select from spots limit 1');
+
+  await serve(
+    {
+      stores: createDrizzleStores(pool),
+      empty: () => emptyTables(pool),
+      clockOffsetMs: rows[0]?.offset_ms,
+      async saveClockOffset(ms) {
+        await pool.query('insert into dev_clock (offset_ms) values ($1)', [ms]);
+      },
     },
-  });
+    {isNew: anySpot.rowCount === 0},
+  );
 }
 
 main().catch(exitWithMessage);

@@ -5,9 +5,12 @@ import {serve} from './server/serve';
 
 const tables = createTables();
 
-serve({
-  stores: createMemoryStores(tables),
-  async empty() {
-    for (const table of Object.values(tables)) table.remove({});
+serve(
+  {
+    stores: createMemoryStores(tables),
+    async empty() {
+      for (const table of Object.values(tables)) table.remove({});
+    },
   },
-}).catch(exitWithMessage);
+  {isNew: true},
+).catch(exitWithMessage);

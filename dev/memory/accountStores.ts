@@ -66,10 +66,14 @@ export function accountStores(tables: Tables) {
     },
     favourites: {
       insert: async favourite => favourites.insert(favourite),
-      spotIdsOf: async userId =>
+      of: async userId =>
         favourites
           .where({userId})
-          .map(row => row.spotId)
+          .map(({spotId}) => ({
+            spotId,
+            isHidden:
+              tables.spots.where({id: spotId, hiddenBy: null}).length === 0,
+          }))
           .reverse(),
       remove: async key => favourites.remove(key),
     },

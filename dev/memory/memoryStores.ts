@@ -1,6 +1,7 @@
 import type {FeatureStores, Stores} from '../../server/src/stores';
 import {accountStores} from './accountStores';
 import {remarkStores} from './remarkStores';
+import {searchStore} from './searchStore';
 import {spotStores} from './spotStores';
 import {createTables, type Tables} from './tables';
 
@@ -11,6 +12,7 @@ export function createMemoryStores(tables: Tables = createTables()): Stores {
     ...accountStores(tables),
     ...spotStores(tables),
     ...remarkStores(tables),
+    search: searchStore(tables),
     events: {
       insert: async events => tables.events.insert(...events),
       removeUpTo: async time =>

@@ -1,33 +1,14 @@
-import {
-  type CastVote,
-  isInside,
-  matchesFilters,
-  matchesWords,
-  metresBetween,
-  nearestFirst,
-} from '@hitoiki/domain';
+import type {CastVote} from '@hitoiki/domain';
 
-import type {SpotQuery} from '../../server/src/search/store';
+import {listingOf} from '../../server/src/spots/listing';
 import {isVisible} from '../../server/src/spots/record';
 import type {SpotRecord} from '../../server/src/spots/store';
 import type {FeatureStores} from '../../server/src/stores';
 import {isDue} from '../../server/src/votes/judge';
 import type {Tables} from './tables';
 
-function answers(spot: SpotRecord, query: SpotQuery): boolean {
-  const {centre, cells, radiusM, bounds, filters, words, mayBeVerifiedAt} =
-    query;
-  return (
-    isVisible(spot) &&
-    (!radiusM || metresBetween(centre, spot) <= radiusM) &&
-    (!bounds || isInside(spot, bounds)) &&
-    (!cells || cells.some(cell => spot.geohash.startsWith(cell))) &&
-    (!filters || matchesFilters(spot, filters)) &&
-    (!words || matchesWords(spot, words)) &&
-    (!mayBeVerifiedAt ||
-      spot.status === 'verified' ||
-      isDue(spot, mayBeVerifiedAt))
-  );
+export function storedListing(spot: SpotRecord, now: number) {
+  return {json: Buffer.from(listingOf(spot)), isDue: isDue(spot, now)};
 }
 
 export function spotStores({spots, votes}: Tables) {
@@ -45,23 +26,11 @@ export function spotStores({spots, votes}: Tables) {
           .reverse(),
       idsDueForRecount: async (now, limit) =>
         spots.page(spot => isDue(spot, now), {limit}).map(spot => spot.id),
-      saveFields: async (id, fields, updatedAt) =>
-        spots.update({id}, {...fields, updatedAt}),
-      saveHiddenBy: async (id, hiddenBy, updatedAt) =>
-        spots.update({id}, {hiddenBy, updatedAt}),
-      async saveJudgements(judgements) {
-        for (const judged of judgements) spots.update({id: judged.id}, judged);
-      },
-    },
-    search: {
-      async nearest(query) {
-        const matches = spots
-          .where(spot => answers(spot, query))
-          .sort((a, b) => (a.id < b.id ? -1 : 1));
-        return nearestFirst(matches, query.centre)
-          .slice(0, query.limit)
-          .map(spot => ({id: spot.id, revision: JSON.stringify(spot)}));
-      },
+      listings: async (ids, now) =>
+        ids
+          .flatMap(id => spots.where({id, hiddenBy: null}))
+          .map(spot => storedListing(spot, now)),
+      update: async spot => spots.update({id: spot.id}, spot),
     },
     votes: {
       find: async key => votes.where(key)[0],

@@ -61,7 +61,7 @@ export function buildersFor({stores, clock}: Context) {
       const voter = (voters[i] ??= await addUser());
       await stores.votes.save({...vote, spotId: spot.id, userId: voter.id});
     }
-    await recount(stores, [spot.id], clock.now());
+    await recount(stores, [spot], clock.now());
     return spot;
   }
 

@@ -16,11 +16,9 @@ export function faults(network: () => Network): RequestHandler {
         req.socket.destroy();
         return;
       case 'failing':
-        res
-          .status(500)
-          .json({
-            error: {code: 'internal', message: 'The network is set to fail.'},
-          } satisfies ErrorReply);
+        res.status(500).json({
+          error: {code: 'internal', message: 'The network is set to fail.'},
+        } satisfies ErrorReply);
         return;
       case '401':
         delete req.headers.authorization;

@@ -1,8 +1,6 @@
 import webpack from 'webpack';
 import webpackMiddleware from 'webpack-dev-middleware';
 
-import {DEFAULT_CENTRE} from '@hitoiki/domain';
-
 import {listen} from '../../server/src/http/listen';
 import {previewConfig} from '../preview/webpackConfig';
 import {seedSampleData} from '../sample/seed';
@@ -10,18 +8,17 @@ import {devSettings} from '../settings';
 import {createDevBackend, type DevStorage} from './devBackend';
 
 /** Everything runs in this one process, so Ctrl-C stops it all. */
-export async function serve(storage: DevStorage): Promise<void> {
+export async function serve(
+  storage: DevStorage,
+  {isNew}: {isNew: boolean},
+): Promise<void> {
   const preview = webpackMiddleware(webpack(previewConfig('development')), {
     stats: 'errors-only',
   });
   const {app, context} = createDevBackend(storage, preview);
   const {port} = await listen(app, devSettings.port, devSettings.host);
 
-  const anySpot = await storage.stores.search.nearest({
-    centre: DEFAULT_CENTRE,
-    limit: 1,
-  });
-  if (anySpot.length === 0) await seedSampleData(context);
+  if (isNew) await seedSampleData(context);
 
   console.log('Building the preview…');
   preview.waitUntilValid(() =>

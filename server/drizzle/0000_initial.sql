@@ -80,6 +80,13 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_user_id_spot_id_pk" PRIMARY KEY("user_id","spot_id")
 );
 --> statement-breakpoint
+CREATE TABLE "imported_rows" (
+	"key" text NOT NULL,
+	"source" text NOT NULL,
+	"spot_id" uuid NOT NULL,
+	CONSTRAINT "imported_rows_key_source_pk" PRIMARY KEY("key","source")
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reports_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -120,6 +127,7 @@ CREATE TABLE "spots" (
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
+	"listing" text NOT NULL,
 	CONSTRAINT "spots_name_length" CHECK (char_length("spots"."name") between 1 and 60),
 	CONSTRAINT "spots_text_lengths" CHECK (char_length("spots"."address") between 0 and 200 and char_length("spots"."hours_text") between 0 and 200 and char_length("spots"."entrance_note") between 0 and 300 and char_length("spots"."condition_note") between 0 and 200),
 	CONSTRAINT "spots_on_earth" CHECK (abs("spots"."lat") <= 90 and abs("spots"."lng") <= 180),
@@ -154,6 +162,7 @@ ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "contributions" ADD CONSTRAINT "contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_rows" ADD CONSTRAINT "imported_rows_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -175,7 +184,7 @@ CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("spot_id","user
 CREATE INDEX "reports_by_state" ON "reports" USING btree ("state","serial");--> statement-breakpoint
 CREATE INDEX "reports_by_user" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_by_comment" ON "reports" USING btree ("comment_id");--> statement-breakpoint
-CREATE INDEX "spots_by_geohash" ON "spots" USING btree ("geohash" text_pattern_ops) WHERE "spots"."hidden_by" is null;--> statement-breakpoint
+CREATE INDEX "spots_by_geohash" ON "spots" USING btree ("geohash" text_pattern_ops,"lat","lng","id","type","condition","tags") WHERE "spots"."hidden_by" is null;--> statement-breakpoint
 CREATE INDEX "spots_by_character" ON "spots" USING gin (string_to_array("search_text", null));--> statement-breakpoint
 CREATE INDEX "spots_by_recount_time" ON "spots" USING btree ("recount_at") WHERE "spots"."recount_at" is not null;--> statement-breakpoint
 CREATE INDEX "spots_by_creator" ON "spots" USING btree ("created_by") WHERE "spots"."created_by" is not null;--> statement-breakpoint

@@ -1,15 +1,14 @@
 import {once} from 'node:events';
 import net from 'node:net';
-import {text} from 'node:stream/consumers';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import pg from 'pg';
-import {SMTPServer} from 'smtp-server';
 
 import {boundsAround, systemClock} from '@hitoiki/domain';
 
 import {createEmptyDatabase} from '../../dev/database/databases';
 import {httpClient} from '../../dev/testing/httpClient';
+import {startMailServer} from '../../dev/testing/mailServer';
 import {areaPath} from '../../dev/testing/places';
 import {runBuilt, startServerProcess} from '../../dev/testing/productionBuild';
 import {suiteDatabase} from '../../dev/testing/testApi';
@@ -35,19 +34,10 @@ async function start(settings) {
   };
 }
 
-async function startMailServer(receive) {
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onData: (stream, _session, done) =>
-      text(stream)
-        .then(receive)
-        .then(() => done(), done),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  cleanUps.push(() => new Promise(closed => smtp.close(closed)));
-  return `smtp://127.0.0.1:${smtp.server.address().port}`;
+async function smtpUrl(receive) {
+  const {url, close} = await startMailServer(receive);
+  cleanUps.push(close);
+  return url;
 }
 
 /** A way to the test's database that can be cut, as if PostgreSQL had gone. */
@@ -119,12 +109,12 @@ describe('refuses to start, in one line,', () => {
 test('signs someone in by a code sent over SMTP', async () => {
   let mail;
   const {visitor} = await start({
-    SMTP_URL: await startMailServer(raw => (mail = raw)),
+    SMTP_URL: await smtpUrl(sent => (mail = sent)),
   });
   const email = 'someone@example.test';
   await visitor.post('/auth/codes', {email});
 
-  const [head, code] = mail.split('\r\n\r\n');
+  const {head, code} = mail;
   expect(head).toContain(`To: ${email}`);
   expect((await visitor.post('/auth/sessions', {email, code})).status).toBe(
     201,
@@ -133,7 +123,7 @@ test('signs someone in by a code sent over SMTP', async () => {
 
 test('says so when the mail is refused', async () => {
   const {visitor} = await start({
-    SMTP_URL: await startMailServer(() => Promise.reject(new Error('Full'))),
+    SMTP_URL: await smtpUrl(() => Promise.reject(new Error('Full'))),
   });
   expect(
     (await visitor.post('/auth/codes', {email: 'a@example.test'})).body.error
@@ -144,7 +134,7 @@ test('says so when the mail is refused', async () => {
 test('lets a request finish after SIGTERM', async () => {
   let exited;
   const server = await start({
-    SMTP_URL: await startMailServer(() => {
+    SMTP_URL: await smtpUrl(() => {
       exited = server.stop('SIGTERM');
       return sleep(300);
     }),

@@ -42,7 +42,7 @@ onBothStores(api => {
 
     expect((await person.get('/me')).status).toBe(401);
     expect(await api.stores.users.find(person.id)).toBeUndefined();
-    expect(await api.stores.favourites.spotIdsOf(person.id)).toEqual([]);
+    expect(await api.stores.favourites.of(person.id)).toEqual([]);
     expect(await api.visitor.read(`/spots/${voted.id}`)).toMatchObject({
       recentVotes: 2,
       status: 'needsCheck',

@@ -30,13 +30,13 @@ test('stores what expired, and writes to no spot that is not due', async () => {
 });
 
 test('works through many spots in several transactions', async () => {
-  const ids = (await api.addSpots(Array(1200).fill({}))).map(spot => spot.id);
+  const spots = await api.addSpots(Array(1200).fill({}));
   const voter = await api.addUser();
   await rowsOf(`insert into votes select id, $1, 'usable', $2 from spots`, [
     voter.id,
     new Date(START),
   ]);
-  await recount(api.stores, ids, START);
+  await recount(api.stores, spots, START);
 
   api.clock.advance(60 * DAY_MS);
   expect(await runDailyJob(api)).toBe(1200);

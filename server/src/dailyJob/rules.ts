@@ -14,8 +14,7 @@ const CLAIM_MS = 15 * MINUTE_MS;
 function recountBatch({stores, clock}: Context): Promise<number> {
   return stores.transaction(async tx => {
     const ids = await tx.spots.idsDueForRecount(clock.now(), BATCH_SIZE);
-    await tx.spots.lock(ids);
-    await recount(tx, ids, clock.now());
+    await recount(tx, await tx.spots.lock(ids), clock.now());
     return ids.length;
   });
 }

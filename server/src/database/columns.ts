@@ -6,10 +6,11 @@ import {type IsoTime, toIsoTime} from '@hitoiki/domain';
 const TIMESTAMP = 'timestamp (3) with time zone';
 
 /** A timestamp that the code sees as the clock's milliseconds. */
-export const moment = customType<{data: number; driverData: string}>({
+export const moment = customType<{data: number; driverData: string | null}>({
   dataType: () => TIMESTAMP,
-  toDriver: toIsoTime,
-  fromDriver: text => Date.parse(text),
+  // A prepared statement's nulls pass through here too.
+  toDriver: (time: number | null) => (time === null ? null : toIsoTime(time)),
+  fromDriver: text => Date.parse(String(text)),
 });
 
 export const isoMoment = customType<{data: IsoTime; driverData: string}>({

@@ -18,6 +18,8 @@ export async function connect(
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
+    // Compiling our queries takes PostgreSQL far longer than running them.
+    onConnect: client => client.query('set jit = off'),
   });
   // A lost connection fails its query, and the pool replaces it. It also emits
   // an event, which would end the process if nothing listened.

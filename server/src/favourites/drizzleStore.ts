@@ -1,6 +1,7 @@
-import {and, desc, eq} from 'drizzle-orm';
+import {and, desc, eq, isNotNull} from 'drizzle-orm';
 
 import type {Database} from '../database/connection';
+import {spots} from '../spots/tables';
 import type {FavouriteStore} from './store';
 import {favourites} from './tables';
 
@@ -9,14 +10,16 @@ export function drizzleFavouriteStore(db: Database): FavouriteStore {
     async insert(favourite) {
       await db.insert(favourites).values(favourite);
     },
-    async spotIdsOf(userId) {
-      const rows = await db
-        .select({spotId: favourites.spotId})
+    of: userId =>
+      db
+        .select({
+          spotId: favourites.spotId,
+          isHidden: isNotNull(spots.hiddenBy).mapWith(Boolean),
+        })
         .from(favourites)
+        .innerJoin(spots, eq(spots.id, favourites.spotId))
         .where(eq(favourites.userId, userId))
-        .orderBy(desc(favourites.createdAt));
-      return rows.map(row => row.spotId);
-    },
+        .orderBy(desc(favourites.createdAt)),
     async remove({userId, spotId}) {
       await db
         .delete(favourites)

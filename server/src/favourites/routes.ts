@@ -3,13 +3,14 @@ import {Router} from 'express';
 import type {Context} from '../context';
 import {requireCaller} from '../http/callers';
 import {idOf} from '../http/request';
+import {sendSpotList} from '../http/sendSpotList';
 import {addFavourite, listFavourites, removeFavourite} from './rules';
 
 export function favouriteRoutes(context: Context): Router {
   return Router()
     .get('/favourites', async (req, res) => {
       const caller = await requireCaller(context, req);
-      res.json(await listFavourites(context, caller.id));
+      sendSpotList(res, await listFavourites(context, caller.id));
     })
     .put('/favourites/:id', async (req, res) => {
       const caller = await requireCaller(context, req);

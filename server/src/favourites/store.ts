@@ -10,6 +10,6 @@ export interface FavouriteRecord extends FavouriteKey {
 export interface FavouriteStore {
   insert(favourite: FavouriteRecord): Promise<void>;
   /** Newest first. */
-  spotIdsOf(userId: string): Promise<string[]>;
+  of(userId: string): Promise<{spotId: string; isHidden: boolean}[]>;
   remove(key: FavouriteKey): Promise<void>;
 }

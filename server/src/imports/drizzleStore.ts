@@ -1,33 +1,13 @@
-import {and, eq, getTableColumns, isNotNull, isNull, sql} from 'drizzle-orm';
-import {toSnakeCase} from 'drizzle-orm/casing';
-import type {PgTable} from 'drizzle-orm/pg-core';
+import {and, eq, isNotNull, sql} from 'drizzle-orm';
 import type pg from 'pg';
 
+import {insertMany} from '../database/bulk';
 import {type Database, databaseOn} from '../database/connection';
+import {drizzleSpotStore} from '../spots/drizzleStore';
+import {spotsInCells} from '../spots/sql';
 import {spots} from '../spots/tables';
 import type {ImportStore, Neighbour} from './store';
 import {importedRows} from './tables';
-
-/** Sends each column as one array: `values()` takes far longer to build. */
-async function insertMany<Table extends PgTable>(
-  db: Database,
-  table: Table,
-  rows: Table['$inferInsert'][],
-) {
-  const columns = Object.entries(getTableColumns(table)).filter(
-    ([, column]) => !column.generatedIdentity,
-  );
-  const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
-  const arrays = columns.map(([key, column]) => {
-    const values = rows.map((row: Record<string, unknown>) =>
-      row[key] === null ? null : column.mapToDriverValue(row[key]),
-    );
-    return sql`unnest(${sql.param(values)}::text[])::${sql.raw(column.getSQLType())}`;
-  });
-  await db.execute(
-    sql`insert into ${table} ${names} select ${sql.join(arrays, sql`, `)}`,
-  );
-}
 
 function drizzleImportStore(db: Database): ImportStore {
   return {
@@ -50,9 +30,8 @@ function drizzleImportStore(db: Database): ImportStore {
       // The geohash index holds only visible spots, so hidden ones come apart.
       const {rows} = await db.execute<Pick<Neighbour, keyof Neighbour>>(sql`
         select ${wanted}
-        from ${spots}, unnest(${sql.param(cells)}::text[]) as cell
-        where ${spots.geohash} ~>=~ cell and ${spots.geohash} ~<~ (cell || '~')
-          and ${isNull(spots.hiddenBy)} and ${isForeign}
+        from ${spotsInCells(sql.param(cells))}
+        where ${isForeign}
         union all
         select ${wanted}
         from ${spots}, unnest(${sql.param(lengths)}::int[]) as length,
@@ -61,7 +40,7 @@ function drizzleImportStore(db: Database): ImportStore {
           and ${isNotNull(spots.hiddenBy)} and ${isForeign}`);
       return rows;
     },
-    insertSpots: records => insertMany(db, spots, records),
+    insertSpots: drizzleSpotStore(db).insert,
     insertLinks: (source, links) =>
       insertMany(
         db,
@@ -81,9 +60,6 @@ export function importTransaction<Result>(
 ): Promise<Result> {
   return databaseOn(pool).transaction(async db => {
     await db.execute(sql`lock table ${importedRows} in exclusive mode`);
-    // The planner overrates the search for neighbours, and would spend several
-    // times longer compiling it than running it.
-    await db.execute(sql`set local jit = off`);
     return work(drizzleImportStore(db));
   });
 }

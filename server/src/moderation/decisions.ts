@@ -44,8 +44,7 @@ export function decideSuggestion(
     await lockUser(tx, moderatorId);
     const {spot, item} = await lockOpenItem(tx, () => tx.suggestions.find(id));
     if (verdict === 'apply') {
-      const fields = afterChanges(spot, item.changes);
-      await tx.spots.saveFields(spot.id, fields, clock.now());
+      await tx.spots.update(afterChanges(spot, item.changes, clock.now()));
     }
     const state = verdict === 'apply' ? 'applied' : 'rejected';
     await tx.suggestions.decide(id, {state, resolvedBy: moderatorId});
@@ -68,15 +67,21 @@ export function decideReport(
       spot.hiddenBy === 'reports' &&
       countsTowardHiding(item) &&
       !(await hasEnoughReportsToHide(tx, spot.id));
-    if (comesBack) await tx.spots.saveHiddenBy(spot.id, null, clock.now());
+    if (comesBack) {
+      await tx.spots.update({...spot, hiddenBy: null, updatedAt: clock.now()});
+    }
     return publicReport({...item, state});
   });
 }
 
 export function hideSpot({stores, clock}: Context, spotId: string) {
   return stores.transaction(async tx => {
-    await lockAnySpot(tx, spotId);
-    await tx.spots.saveHiddenBy(spotId, 'moderator', clock.now());
+    const spot = await lockAnySpot(tx, spotId);
+    await tx.spots.update({
+      ...spot,
+      hiddenBy: 'moderator',
+      updatedAt: clock.now(),
+    });
     const target = {spotId, commentId: null};
     await tx.reports.closeAll(target, REPORT_REASONS, 'resolved');
   });
@@ -84,8 +89,9 @@ export function hideSpot({stores, clock}: Context, spotId: string) {
 
 export function restoreSpot({stores, clock}: Context, spotId: string) {
   return stores.transaction(async tx => {
-    if (isVisible(await lockAnySpot(tx, spotId))) return;
-    await tx.spots.saveHiddenBy(spotId, null, clock.now());
+    const spot = await lockAnySpot(tx, spotId);
+    if (isVisible(spot)) return;
+    await tx.spots.update({...spot, hiddenBy: null, updatedAt: clock.now()});
     // Left open, they would let one more report hide the spot again.
     const target = {spotId, commentId: null};
     await tx.reports.closeAll(target, HIDING_REASONS, 'dismissed');

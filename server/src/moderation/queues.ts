@@ -11,7 +11,6 @@ import type {Context} from '../context';
 import {readPage} from '../paging';
 import {found} from '../refusal';
 import {publicReport} from '../reports/rules';
-import {byId} from '../spots/read';
 import type {Remark, Signed, SpotRecord} from '../spots/store';
 import type {FeatureStores} from '../stores';
 import {publicSuggestion} from '../suggestions/rules';
@@ -22,9 +21,14 @@ function moderatedSpot(spot: SpotRecord): ModeratedSpot {
 
 /** Returns a function that gives any of the remarks' spot and author. */
 async function loadBackground(stores: FeatureStores, remarks: Remark[]) {
-  const spots = byId(await stores.spots.find(remarks.map(it => it.spotId)));
+  const spots = await stores.spots.find(remarks.map(it => it.spotId));
   return ({spotId, author}: Signed<Remark>) => ({
-    spot: moderatedSpot(found(spots.get(spotId), 'spot')),
+    spot: moderatedSpot(
+      found(
+        spots.find(({id}) => id === spotId),
+        'spot',
+      ),
+    ),
     author,
   });
 }

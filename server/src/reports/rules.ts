@@ -34,7 +34,7 @@ export function fileReport(
       return open && publicReport(open);
     },
     async make(tx, now) {
-      await lockVisibleSpot(tx, spotId);
+      const spot = await lockVisibleSpot(tx, spotId);
       if (commentId) {
         const comments = await tx.comments.find([commentId]);
         found(
@@ -53,7 +53,7 @@ export function fileReport(
         countsTowardHiding(report) &&
         (await hasEnoughReportsToHide(tx, spotId))
       ) {
-        await tx.spots.saveHiddenBy(spotId, 'reports', now);
+        await tx.spots.update({...spot, hiddenBy: 'reports', updatedAt: now});
       }
       return publicReport(report);
     },

@@ -11,8 +11,11 @@ import {
 
 import type {Context} from '../context';
 import {Refusal} from '../refusal';
-import {circle, FIRST_RADIUS_M, sharedCells, widen} from './circles';
-import type {Hit} from './store';
+import {readListings} from '../spots/read';
+import {circle, sharedCells, widen} from './circles';
+import type {Ground, Matches} from './store';
+
+const FIRST_RADIUS_M = 180;
 
 export interface AreaQuery extends SpotFilters {
   bounds: Bounds;
@@ -24,29 +27,31 @@ export interface AreaQuery extends SpotFilters {
  * enough spots, none outside it can be nearer, so the rest is never read.
  */
 async function nearestInArea(
-  {stores}: Context,
+  {stores, clock}: Context,
   {bounds, geohashes = geohashCover(bounds), ...filters}: AreaQuery,
   limit: number,
-): Promise<Hit[]> {
+): Promise<Matches> {
   const centre = centreOf(bounds);
-  const read = (ground: {cells: string[]; radiusM?: number}) =>
-    stores.search.nearest({
-      ...ground,
-      cells: sharedCells(ground.cells, geohashes),
+  const read = ({cells, radiusM}: Ground) =>
+    stores.search.inArea({
       centre,
+      radiusM,
+      cells: sharedCells(cells, geohashes),
       bounds,
       filters,
       limit,
+      onlyIfFull: radiusM !== undefined,
+      now: clock.now(),
     });
 
   const {width, height} = sidesOf(bounds);
   let radiusM = FIRST_RADIUS_M;
   while (2 * radiusM < Math.max(width, height)) {
-    const hits = await read(circle(centre, radiusM));
-    if (hits.length === limit) return hits;
-    radiusM = widen(radiusM, hits.length, limit);
+    const matches = await read(circle(centre, radiusM));
+    if (matches.count === limit) return matches;
+    radiusM = widen(radiusM, matches.count, limit);
   }
-  return read({cells: geohashCover(bounds)});
+  return read({centre, cells: geohashCover(bounds)});
 }
 
 export async function searchArea(context: Context, query: AreaQuery) {
@@ -56,9 +61,13 @@ export async function searchArea(context: Context, query: AreaQuery) {
       `The area's longer side is over ${MAX_AREA_SIDE_M / 1000} km.`,
     );
   }
-  const hits = await nearestInArea(context, query, MAX_AREA_SPOTS + 1);
+  const {count, listings} = await nearestInArea(
+    context,
+    query,
+    MAX_AREA_SPOTS + 1,
+  );
   return {
-    hits: hits.slice(0, MAX_AREA_SPOTS),
-    truncated: hits.length > MAX_AREA_SPOTS,
+    spots: await readListings(context, listings.slice(0, MAX_AREA_SPOTS)),
+    truncated: count > MAX_AREA_SPOTS,
   };
 }

@@ -1,12 +1,16 @@
 import {boundsAround, geohashCover, type Position} from '@hitoiki/domain';
 
-export const FIRST_RADIUS_M = 150;
+const CELLS_PER_READ = 40;
 const MOST_GROWTH = 6;
-const SAFETY_MARGIN = 1.25;
+const SAFETY_MARGIN = 1.2;
 
 /** The part of a query that keeps it to a circle. */
 export function circle(centre: Position, radiusM: number) {
-  return {centre, radiusM, cells: geohashCover(boundsAround(centre, radiusM))};
+  return {
+    centre,
+    radiusM,
+    cells: geohashCover(boundsAround(centre, radiusM), CELLS_PER_READ),
+  };
 }
 
 /** A radius likely to hold `wanted` spots, at the density seen so far. */

@@ -1,90 +1,117 @@
-import {
-  and,
-  arrayContains,
-  between,
-  eq,
-  isNull,
-  like,
-  lte,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import {and, isNull, type SQL, sql} from 'drizzle-orm';
 
 import {
-  type Bounds,
+  boundsAround,
   EARTH_RADIUS_M,
-  type Position,
-  splitAtAntimeridian,
-  type SpotFilters,
+  NO_FILTERS,
+  toIsoTime,
 } from '@hitoiki/domain';
 
 import type {Database} from '../database/connection';
+import {listingLines, splitListings, spotsInCells} from '../spots/sql';
 import {charactersOf, spots} from '../spots/tables';
-import type {SearchStore, SpotQuery} from './store';
+import type {AnyQuery, SearchStore} from './store';
 
-/** Grows with great-circle distance, and is cheaper to sort by. */
-function haversineTo({lat, lng}: Position): SQL {
-  return sql`(sin(radians(${spots.lat} - ${lat}) / 2) ^ 2
-    + cos(radians(${lat})) * cos(radians(${spots.lat}))
-    * sin(radians(${spots.lng} - ${lng}) / 2) ^ 2)`;
+const WORLD = {south: -90, west: -180, north: 90, east: 180};
+
+function parametersOf(query: AnyQuery) {
+  const {
+    centre,
+    radiusM,
+    bounds = WORLD,
+    filters = NO_FILTERS,
+    words = [],
+  } = query;
+  const box = radiusM ? boundsAround(centre, radiusM + 1) : bounds;
+  const {west: minLng, east: maxLng} = box.west <= box.east ? box : WORLD;
+  return {
+    minLat: box.south,
+    maxLat: box.north,
+    minLng,
+    maxLng,
+    south: bounds.south,
+    west: bounds.west,
+    north: bounds.north,
+    east: bounds.east,
+    lat: centre.lat,
+    lng: centre.lng,
+    cosLat: Math.cos((centre.lat * Math.PI) / 180),
+    reach: radiusM ? Math.sin(radiusM / EARTH_RADIUS_M / 2) ** 2 : Infinity,
+    type: filters.type,
+    condition: filters.condition,
+    tags: filters.tags,
+    characters: words.join(''),
+    patterns: words.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
+    now: toIsoTime(query.now),
+    cells: query.cells,
+    limit: query.limit,
+    least: query.onlyIfFull ? query.limit : 0,
+  };
 }
 
-const haversineOf = (metres: number) =>
-  Math.sin(metres / EARTH_RADIUS_M / 2) ** 2;
+const given = (name: keyof ReturnType<typeof parametersOf>) =>
+  sql.placeholder(name);
 
-const inBounds = (bounds: Bounds) =>
-  and(
-    between(spots.lat, bounds.south, bounds.north),
-    or(
-      ...splitAtAntimeridian(bounds).map(({west, east}) =>
-        between(spots.lng, west, east),
-      ),
-    ),
-  );
+/** Grows with the great-circle distance to the centre, and is cheaper. */
+const haversine = sql`(sin(radians(${spots.lat} - ${given('lat')}) / 2) ^ 2
+  + ${given('cosLat')} * cos(radians(${spots.lat}))
+  * sin(radians(${spots.lng} - ${given('lng')}) / 2) ^ 2)`;
 
-const passes = ({type, condition, tags}: SpotFilters) =>
-  and(
-    type && eq(spots.type, type),
-    condition && eq(spots.condition, condition),
-    tags.length > 0 ? arrayContains(spots.tags, tags) : undefined,
-  );
+const isInBounds = sql`${spots.lat} between ${given('south')} and ${given('north')}
+  and case when ${given('west')}::float8 <= ${given('east')}
+    then ${spots.lng} between ${given('west')} and ${given('east')}
+    else ${spots.lng} >= ${given('west')} or ${spots.lng} <= ${given('east')} end`;
 
-const holds = (word: string) =>
-  like(spots.searchText, `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+const fitsFilters = sql`(${spots.type} = ${given('type')}) is not false
+  and (${spots.condition} = ${given('condition')}) is not false
+  and ${spots.tags} @> ${given('tags')}`;
 
-const mayBeVerified = (time: number) =>
-  or(eq(spots.status, 'verified'), lte(spots.recountAt, time));
+const holdsCharacters = sql`${charactersOf(spots.searchText)} @> ${charactersOf(given('characters'))}`;
+const holdsWords = sql`${spots.searchText} like all(${given('patterns')})`;
 
-/** The condition that an index serves: by place if it can be, else by text. */
-function candidates({cells, words = []}: SpotQuery): SQL {
-  return cells
-    ? sql`${spots.geohash} ~>=~ cell and ${spots.geohash} ~<~ (cell || '~')`
-    : sql`${charactersOf(spots.searchText)} @> ${charactersOf(words.join(''))}`;
-}
+const mayBeVerified = sql`(${spots.status} = 'verified' or ${spots.recountAt} <= ${given('now')})`;
+
+/** Checked inside the index, which spares most rows the exact tests. */
+const isInBox = sql`${spots.lat} between ${given('minLat')} and ${given('maxLat')}
+  and ${spots.lng} between ${given('minLng')} and ${given('maxLng')}`;
 
 export function drizzleSearchStore(db: Database): SearchStore {
+  function nearest(name: string, source: SQL, ...conditions: SQL[]) {
+    const statement = db
+      .select({
+        count: sql<number>`cardinality(ids)`,
+        lines: sql<Buffer | null>`case when cardinality(ids) >= ${given('least')}
+          then ${listingLines(sql`ids`, given('now'))} end`,
+      })
+      .from(
+        sql`(select array(
+          select id from (
+            select id, ${haversine} as distance
+            from ${source} where ${and(...conditions)}
+            order by distance, id limit ${given('limit')}
+          ) as ranked where distance <= ${given('reach')}
+        ) as ids offset 0) as nearest`,
+      )
+      .prepare(name);
+
+    return async (query: AnyQuery) => {
+      const [row] = await statement.execute(parametersOf(query));
+      return {count: row?.count ?? 0, listings: splitListings(row?.lines)};
+    };
+  }
+
+  const nearby = spotsInCells(given('cells'), isInBox);
   return {
-    async nearest(query) {
-      const {centre, limit, cells, radiusM, bounds, filters} = query;
-      const {words = [], mayBeVerifiedAt} = query;
-      const distance = haversineTo(centre);
-      const conditions = and(
-        candidates(query),
-        isNull(spots.hiddenBy),
-        bounds && inBounds(bounds),
-        filters && passes(filters),
-        ...words.map(holds),
-        mayBeVerifiedAt ? mayBeVerified(mayBeVerifiedAt) : undefined,
-        radiusM ? lte(distance, haversineOf(radiusM)) : undefined,
-      );
-      const {rows} = await db.execute<{id: string; revision: string}>(sql`
-        select ${spots.id}, ${spots}.xmin as revision
-        from ${spots} ${cells && sql`, unnest(${sql.param(cells)}::text[]) as cell`}
-        where ${conditions}
-        order by ${distance}, ${spots.id}
-        limit ${limit ?? null}`);
-      return rows;
-    },
+    inArea: nearest('in_area', nearby, fitsFilters, isInBounds),
+    maybeVerified: nearest('maybe_verified', nearby, mayBeVerified),
+    withWordsNearby: nearest('words_nearby', nearby, holdsWords),
+    // Unnamed, and so planned each time: some characters are far more common.
+    withWordsAnywhere: nearest(
+      '',
+      sql`${spots}`,
+      isNull(spots.hiddenBy),
+      holdsCharacters,
+      holdsWords,
+    ),
   };
 }

@@ -43,14 +43,19 @@ const bounds = withLists
         : ({south, west, north, east} satisfies Bounds),
   );
 
-const geohash = Joi.string()
+const PREFIX = `[0-9b-hjkmnp-z]{1,${GEOHASH_LENGTH}}`;
+
+// One pattern, as joi is slow to check the items of a long list one by one.
+const geohashes = Joi.string()
+  .empty('')
   .lowercase()
-  .max(GEOHASH_LENGTH)
-  .pattern(/^[0-9b-hjkmnp-z]+$/, 'geohash');
+  .pattern(new RegExp(`^${PREFIX}(,${PREFIX}){0,${MAX_GEOHASHES - 1}}$`))
+  .message(`{{#label}} must be up to ${MAX_GEOHASHES} geohash prefixes`)
+  .custom((list: string) => list.split(','));
 
 export const areaQuerySchema = Joi.object<AreaQuery>({
   bounds: bounds.required(),
-  geohashes: withLists.list().max(MAX_GEOHASHES).items(geohash),
+  geohashes,
   type: spotFieldSchemas.type.empty(''),
   condition: spotFieldSchemas.condition.empty(''),
   tags: withLists

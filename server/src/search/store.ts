@@ -1,27 +1,42 @@
 import type {Bounds, Position, SpotFilters} from '@hitoiki/domain';
 
-/** Visible spots that meet every condition given. */
-export interface SpotQuery {
+import type {StoredListing} from '../spots/store';
+
+export interface Ground {
   centre: Position;
-  limit?: number;
   /** Geohash prefixes, of which none starts with another. */
-  cells?: string[];
+  cells: string[];
   radiusM?: number;
-  bounds?: Bounds;
-  filters?: SpotFilters;
-  /** Folded words, each of which the name or the address must hold. */
-  words?: string[];
-  /** Stored as verified, or due by this time for a recount that may say so. */
-  mayBeVerifiedAt?: number;
 }
 
-export interface Hit {
-  id: string;
-  /** Changes whenever anything stored about the spot does. */
-  revision: string;
+export interface Wanted {
+  now: number;
+  limit: number;
+  /** With fewer matches than `limit`, gives only their count. */
+  onlyIfFull?: boolean;
 }
 
+export interface Matches {
+  count: number;
+  /** By great-circle distance from the centre, and then by id. */
+  listings: StoredListing[];
+}
+
+/** Each finds visible spots only. */
 export interface SearchStore {
-  /** Nearest the centre first, by great-circle distance and then by id. */
-  nearest(query: SpotQuery): Promise<Hit[]>;
+  inArea(
+    query: Ground & Wanted & {bounds?: Bounds; filters?: SpotFilters},
+  ): Promise<Matches>;
+  /** Stored as verified, or due for a recount that might say so. */
+  maybeVerified(query: Ground & Wanted): Promise<Matches>;
+  /** The name or the address holds each of the folded words. */
+  withWordsNearby(query: Ground & Wanted & {words: string[]}): Promise<Matches>;
+  withWordsAnywhere(
+    query: Wanted & {centre: Position; words: string[]},
+  ): Promise<Matches>;
 }
+
+/** Every field that any of the queries has. */
+export type AnyQuery = Wanted &
+  Pick<Ground, 'centre'> &
+  Partial<Ground & {bounds: Bounds; filters: SpotFilters; words: string[]}>;

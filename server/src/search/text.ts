@@ -1,8 +1,9 @@
 import {MAX_SEARCH_RESULTS, type Position, wordsOf} from '@hitoiki/domain';
 
 import type {Context} from '../context';
+import {readListings} from '../spots/read';
 import {circle, widen} from './circles';
-import type {Hit} from './store';
+import type {Matches} from './store';
 
 const FIRST_RADIUS_M = 300;
 const LAST_RADIUS_M = 100_000;
@@ -12,23 +13,32 @@ const LAST_RADIUS_M = 100_000;
  * a circle holds plenty of spots and none matches, the words are rare here,
  * and the text index is the quicker way.
  */
-export async function searchText(
-  {stores: {search}}: Context,
-  text: string,
+async function nearestWithWords(
+  {stores: {search}, clock}: Context,
+  words: string[],
   centre: Position,
-): Promise<Hit[]> {
-  const words = wordsOf(text);
+): Promise<Matches> {
   const limit = MAX_SEARCH_RESULTS;
+  const wanted = {limit, now: clock.now()};
 
   let radiusM = FIRST_RADIUS_M;
   while (radiusM <= LAST_RADIUS_M) {
-    const nearby = {...circle(centre, radiusM), limit};
-    const hits = await search.nearest({...nearby, words});
-    if (hits.length === limit) return hits;
+    const nearby = {...wanted, ...circle(centre, radiusM), onlyIfFull: true};
+    const matches = await search.withWordsNearby({...nearby, words});
+    if (matches.count === limit) return matches;
     const isRareHere =
-      hits.length === 0 && (await search.nearest(nearby)).length === limit;
+      matches.count === 0 && (await search.inArea(nearby)).count === limit;
     if (isRareHere) break;
-    radiusM = widen(radiusM, hits.length, limit);
+    radiusM = widen(radiusM, matches.count, limit);
   }
-  return search.nearest({centre, words, limit});
+  return search.withWordsAnywhere({...wanted, centre, words});
+}
+
+export async function searchText(
+  context: Context,
+  text: string,
+  centre: Position,
+) {
+  const {listings} = await nearestWithWords(context, wordsOf(text), centre);
+  return {spots: await readListings(context, listings)};
 }

@@ -10,17 +10,17 @@ import {readComments} from '../comments/rules';
 import type {Caller, Context} from '../context';
 import {findAlternative} from '../search/alternative';
 import {recentVotesOn} from '../votes/recount';
-import {readSpotAs} from './read';
 import {isVisible, publicSpot} from './record';
 import {directEditEnd} from './rules';
+import type {SpotRecord} from './store';
 
-export async function readSpotDetail(
+export async function detailOf(
   context: Context,
   caller: Caller | undefined,
-  spotId: string,
+  spot: SpotRecord,
 ): Promise<SpotDetail> {
   const {stores, clock} = context;
-  const spot = await readSpotAs(context, caller, spotId);
+  const spotId = spot.id;
   const now = clock.now();
 
   const [votes, ownVote, comments, alternative] = await Promise.all([

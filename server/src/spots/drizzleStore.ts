@@ -1,84 +1,88 @@
-import {and, desc, eq, gt, isNotNull, lte, sql} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  isNotNull,
+  lte,
+  sql,
+} from 'drizzle-orm';
 
 import {toIsoTime} from '@hitoiki/domain';
 
+import {insertMany} from '../database/bulk';
 import type {Database} from '../database/connection';
+import {listingOf} from './listing';
+import {listingLines, splitListings} from './sql';
 import type {SpotRecord, SpotStore} from './store';
 import {spots} from './tables';
 
+const toRow = (spot: SpotRecord) => ({...spot, listing: listingOf(spot)});
+
 export function drizzleSpotStore(db: Database): SpotStore {
-  const byIds = () =>
-    db
-      .select()
-      .from(spots)
-      .where(sql`${spots.id} = any(${sql.placeholder('ids')})`);
-  const find = byIds().prepare('find_spots');
-  const lock = byIds()
-    .orderBy(spots.id)
+  const {id, serial, createdBy, createdAt, source, ...changeable} =
+    getTableColumns(spots);
+  const isWanted = sql`${id} = any(${sql.placeholder('ids')})`;
+
+  const find = db.select().from(spots).where(isWanted).prepare('find_spots');
+  const lock = db
+    .select()
+    .from(spots)
+    .where(isWanted)
+    .orderBy(id)
     .for('no key update')
     .prepare('lock_spots');
-
-  const saveJudgements = db
-    .update(spots)
-    .set({
-      status: sql`fresh.status`,
-      recentVotes: sql`fresh."recentVotes"`,
-      recentUsableVotes: sql`fresh."recentUsableVotes"`,
-      recentUsableRatio: sql`fresh."recentUsableRatio"`,
-      lastUsableAt: sql`fresh."lastUsableAt"`,
-      notUsableStreak: sql`fresh."notUsableStreak"`,
-      recountAt: sql`fresh."recountAt"`,
-    })
+  const listings = db
+    .select({lines: sql<Buffer | null>`lines`})
     .from(
-      sql`json_to_recordset(${sql.placeholder('json')}) as fresh(
-        id uuid, status spot_status, "recentVotes" int,
-        "recentUsableVotes" int, "recentUsableRatio" float8,
-        "lastUsableAt" timestamptz, "notUsableStreak" int,
-        "recountAt" timestamptz)`,
+      sql`${listingLines(sql.placeholder('ids'), sql.placeholder('now'))} as listings (lines)`,
     )
-    .where(eq(spots.id, sql`fresh.id`))
-    .prepare('save_judgements');
-
-  const selectIds = () => db.select({id: spots.id}).from(spots);
-
-  async function update(id: string, changes: Partial<SpotRecord>) {
-    await db.update(spots).set(changes).where(eq(spots.id, id));
-  }
+    .prepare('spot_listings');
+  const update = db
+    .update(spots)
+    .set(
+      Object.fromEntries(
+        Object.keys(changeable).map(field => [field, sql.placeholder(field)]),
+      ),
+    )
+    .where(eq(id, sql.placeholder('id')))
+    .prepare('update_spot');
 
   return {
-    async insert(records) {
-      await db.insert(spots).values(records);
-    },
+    insert: records => insertMany(db, spots, records.map(toRow)),
     find: ids => find.execute({ids}),
     lock: ids => lock.execute({ids}),
+    async listings(ids, now) {
+      const [row] = await listings.execute({ids, now: toIsoTime(now)});
+      return splitListings(row?.lines);
+    },
+    async update(spot) {
+      await update.execute(toRow(spot));
+    },
     hidden: ({cursor = 0, limit}) =>
       db
         .select()
         .from(spots)
-        .where(and(isNotNull(spots.hiddenBy), gt(spots.serial, cursor)))
-        .orderBy(spots.serial)
+        .where(and(isNotNull(spots.hiddenBy), gt(serial, cursor)))
+        .orderBy(serial)
         .limit(limit),
     async idsCreatedBy(userId) {
-      const rows = await selectIds()
-        .where(eq(spots.createdBy, userId))
-        .orderBy(desc(spots.serial));
+      const rows = await db
+        .select({id})
+        .from(spots)
+        .where(eq(createdBy, userId))
+        .orderBy(desc(serial));
       return rows.map(row => row.id);
     },
     async idsDueForRecount(now, limit) {
-      const rows = await selectIds()
+      const rows = await db
+        .select({id})
+        .from(spots)
         .where(lte(spots.recountAt, now))
         .orderBy(spots.recountAt)
         .limit(limit);
       return rows.map(row => row.id);
-    },
-    saveFields: (id, fields, now) => update(id, {...fields, updatedAt: now}),
-    saveHiddenBy: (id, hiddenBy, now) => update(id, {hiddenBy, updatedAt: now}),
-    async saveJudgements(judgements) {
-      const rows = judgements.map(({recountAt, ...judgement}) => ({
-        ...judgement,
-        recountAt: recountAt && toIsoTime(recountAt),
-      }));
-      await saveJudgements.execute({json: JSON.stringify(rows)});
     },
   };
 }

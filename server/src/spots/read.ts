@@ -1,53 +1,45 @@
-import {type ListedSpot, toListedSpot} from '@hitoiki/domain';
-
 import type {Caller, Context} from '../context';
 import {found} from '../refusal';
 import type {FeatureStores} from '../stores';
 import {isDue} from '../votes/judge';
-import {judgeSpots} from '../votes/recount';
-import {isVisible, publicSpot} from './record';
-import type {SpotRecord} from './store';
+import {withFreshCounts} from '../votes/recount';
+import {listingOf, parseListing} from './listing';
+import {isVisible} from './record';
+import type {SpotRecord, StoredListing} from './store';
 
-/**
- * The one way in which spots reach a reply. Any whose stored counts hold an
- * expired vote are counted afresh, so no reply depends on the daily job.
- */
-export async function readSpots(
+// Spots reach replies only through these two readers. Both count afresh any
+// spot that holds an expired vote, so no reply depends on the daily job.
+
+export async function readListings(
   {stores, clock}: Context,
-  ids: string[],
-): Promise<SpotRecord[]> {
-  if (ids.length === 0) return [];
-  const stored = await stores.spots.find(ids);
-  const now = clock.now();
-  const dueIds = stored.filter(spot => isDue(spot, now)).map(spot => spot.id);
-  const fresh = byId(await judgeSpots(stores, dueIds, now));
-  const spots = byId(stored.map(spot => ({...spot, ...fresh.get(spot.id)})));
-  return ids.flatMap(id => spots.get(id) ?? []);
-}
-
-export function byId<Item extends {id: string}>(items: Item[]) {
-  return new Map(items.map(item => [item.id, item]));
-}
-
-export async function listSpots(
-  context: Context,
-  ids: string[],
-): Promise<ListedSpot[]> {
-  const spots = await readSpots(context, ids);
-  return spots.filter(isVisible).map(publicSpot).map(toListedSpot);
+  listings: StoredListing[],
+): Promise<Buffer[]> {
+  const due = listings.filter(it => it.isDue).map(it => parseListing(it.json));
+  const recounted = await withFreshCounts(stores, due, clock.now());
+  return listings.map(listing => {
+    const fresh = listing.isDue && recounted.shift();
+    return fresh ? Buffer.from(listingOf(fresh)) : listing.json;
+  });
 }
 
 /** A hidden spot is there for moderators only. */
 export async function readSpotAs(
-  context: Context,
+  {stores, clock}: Context,
   caller: Caller | undefined,
   id: string,
 ): Promise<SpotRecord> {
-  const spots = await readSpots(context, [id]);
-  return found(
-    spots.find(spot => isVisible(spot) || caller?.isModerator),
+  const stored = await stores.spots.find([id]);
+  const spot = found(
+    stored.find(it => isVisible(it) || caller?.isModerator),
     'spot',
   );
+  const now = clock.now();
+  const [fresh] = await withFreshCounts(
+    stores,
+    isDue(spot, now) ? [spot] : [],
+    now,
+  );
+  return fresh ?? spot;
 }
 
 /** The second step of a write, after `lockUser`. Hidden spots take none. */

@@ -13,9 +13,9 @@ import type {IndexedFields, Remark, SpotRecord} from './store';
 
 export function indexed(fields: SpotFields): IndexedFields {
   return {
-    ...fieldsOf(fields),
     geohash: geohashOf(fields),
     searchText: searchTextOf(fields),
+    ...fieldsOf(fields),
   };
 }
 
@@ -46,7 +46,7 @@ export function isVisible(spot: SpotRecord): boolean {
 }
 
 /** What anyone may know of a spot. It names no person. */
-export function publicSpot(record: SpotRecord): Spot {
+export function publicSpot(record: Spot): Spot {
   return {
     id: record.id,
     ...fieldsOf(record),

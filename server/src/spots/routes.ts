@@ -5,15 +5,18 @@ import {newSpotSchema, spotChangesSchema} from '@hitoiki/domain';
 import type {Context} from '../context';
 import {callerOf, requireCaller, requireSender} from '../http/callers';
 import {idOf} from '../http/request';
+import {sendSpotList} from '../http/sendSpotList';
 import {validated} from '../refusal';
-import {readSpotDetail} from './detail';
+import {detailOf} from './detail';
+import {readSpotAs} from './read';
 import {editOwnSpot, listOwnSpots, postSpot} from './rules';
 
 export function spotRoutes(context: Context): Router {
   return Router()
     .get('/spots/:id', async (req, res) => {
       const caller = await callerOf(context, req);
-      res.json(await readSpotDetail(context, caller, idOf(req)));
+      const spot = await readSpotAs(context, caller, idOf(req));
+      res.json(await detailOf(context, caller, spot));
     })
     .post('/spots', async (req, res) => {
       const sender = await requireSender(context, req);
@@ -25,10 +28,11 @@ export function spotRoutes(context: Context): Router {
       const spotId = idOf(req);
       const changes = validated(spotChangesSchema, req.body);
       await editOwnSpot(context, {userId: caller.id, spotId}, changes);
-      res.json(await readSpotDetail(context, caller, spotId));
+      const spot = await readSpotAs(context, caller, spotId);
+      res.json(await detailOf(context, caller, spot));
     })
     .get('/me/spots', async (req, res) => {
       const caller = await requireCaller(context, req);
-      res.json(await listOwnSpots(context, caller.id));
+      sendSpotList(res, await listOwnSpots(context, caller.id));
     });
 }

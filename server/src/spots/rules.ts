@@ -5,16 +5,15 @@ import {
   type Spot,
   type SpotChanges,
   type SpotFields,
-  type SpotList,
 } from '@hitoiki/domain';
 
 import {lockUser} from '../accounts/lockUser';
 import type {Context} from '../context';
 import {contribute, type Sender} from '../contributions/rules';
 import {Refusal, validated} from '../refusal';
-import {listSpots, lockVisibleSpot} from './read';
+import {lockVisibleSpot, readListings} from './read';
 import {indexed, newSpotRecord, publicSpot} from './record';
-import type {IndexedFields, SpotRecord} from './store';
+import type {SpotRecord} from './store';
 
 export function postSpot(
   context: Context,
@@ -37,13 +36,17 @@ export function directEditEnd(spot: SpotRecord, userId: string, now: number) {
   return spot.createdBy === userId && now < end ? end : undefined;
 }
 
-/** The spot's fields after the changes, or a refusal if they break a rule. */
+/** The spot after the changes, or a refusal if they break a rule. */
 export function afterChanges(
-  spot: SpotFields,
+  spot: SpotRecord,
   changes: SpotChanges,
-): IndexedFields {
-  const merged = {...fieldsOf(spot), ...changes};
-  return indexed(validated(editedSpotSchema(spot), merged));
+  now: number,
+): SpotRecord {
+  const fields = validated(editedSpotSchema(spot), {
+    ...fieldsOf(spot),
+    ...changes,
+  });
+  return {...spot, ...indexed(fields), updatedAt: now};
 }
 
 export function editOwnSpot(
@@ -61,14 +64,13 @@ export function editOwnSpot(
         'Only its creator can edit a spot, for 24 hours. Send a suggestion.',
       );
     }
-    await tx.spots.saveFields(spotId, afterChanges(spot, changes), now);
+    await tx.spots.update(afterChanges(spot, changes, now));
   });
 }
 
-export async function listOwnSpots(
-  context: Context,
-  userId: string,
-): Promise<SpotList> {
-  const ids = await context.stores.spots.idsCreatedBy(userId);
-  return {spots: await listSpots(context, ids)};
+export async function listOwnSpots(context: Context, userId: string) {
+  const {stores, clock} = context;
+  const ids = await stores.spots.idsCreatedBy(userId);
+  const listings = await stores.spots.listings(ids, clock.now());
+  return {spots: await readListings(context, listings)};
 }

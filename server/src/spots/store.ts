@@ -31,6 +31,12 @@ export interface SpotRecord extends Spot, IndexedFields, Judgement {
   updatedAt: number;
 }
 
+/** A spot's `listingOf`, as of its last write. */
+export interface StoredListing {
+  json: Buffer;
+  isDue: boolean;
+}
+
 /** What someone said about a spot: a comment, a suggestion or a report. */
 export interface Remark {
   id: string;
@@ -49,11 +55,12 @@ export interface SpotStore {
   find(ids: string[]): Promise<SpotRecord[]>;
   /** As `find`, and holds other writers off until the transaction ends. */
   lock(ids: string[]): Promise<SpotRecord[]>;
+  /** In the order of the ids, without hidden spots. */
+  listings(ids: string[], now: number): Promise<StoredListing[]>;
   hidden(page: PageRequest): Promise<(SpotRecord & Numbered)[]>;
   /** Newest first. */
   idsCreatedBy(userId: string): Promise<string[]>;
   idsDueForRecount(now: number, limit: number): Promise<string[]>;
-  saveFields(id: string, fields: IndexedFields, now: number): Promise<void>;
-  saveHiddenBy(id: string, cause: HideCause | null, now: number): Promise<void>;
-  saveJudgements(spots: (Judgement & {id: string})[]): Promise<void>;
+  /** The spot must have come from `lock`, in the same transaction. */
+  update(spot: SpotRecord): Promise<void>;
 }

@@ -1,6 +1,5 @@
-import {isNotNull, isNull, sql} from 'drizzle-orm';
+import {isNotNull, isNull, sql, type SQLWrapper} from 'drizzle-orm';
 import {
-  type AnyPgColumn,
   check,
   doublePrecision,
   index,
@@ -35,7 +34,7 @@ export const spotStatus = pgEnum('spot_status', STATUSES);
 export const hideCause = pgEnum('hide_cause', HIDE_CAUSES);
 
 /** Japanese has no word breaks, so text is indexed by its characters. */
-export const charactersOf = (value: AnyPgColumn | string) =>
+export const charactersOf = (value: SQLWrapper) =>
   sql`string_to_array(${value}, null)`;
 
 const OPTIONAL_TEXTS = [
@@ -74,10 +73,20 @@ export const spots = pgTable(
     createdBy: authorId(),
     createdAt: moment().notNull(),
     updatedAt: moment().notNull(),
+    listing: text().notNull(),
   },
   spot => [
+    // Holds all that area search goes by, so that it need not read the table.
     index('spots_by_geohash')
-      .on(spot.geohash.op('text_pattern_ops'))
+      .on(
+        spot.geohash.op('text_pattern_ops'),
+        spot.lat,
+        spot.lng,
+        spot.id,
+        spot.type,
+        spot.condition,
+        spot.tags,
+      )
       .where(isNull(spot.hiddenBy)),
     index('spots_by_character').using('gin', charactersOf(spot.searchText)),
     index('spots_by_recount_time')

@@ -26,7 +26,7 @@ export function suggestEdit(
     kind: 'suggestion',
     async make(tx, now) {
       // What could never be applied is refused now, while its sender is there.
-      afterChanges(await lockVisibleSpot(tx, spotId), input.changes);
+      afterChanges(await lockVisibleSpot(tx, spotId), input.changes, now);
       const suggestion: SuggestionRecord = {
         ...newRemark(spotId, sender.userId, now),
         ...input,

@@ -14,10 +14,10 @@ export function judge(votes: CastVote[], now: number): Judgement {
   const tally = tallyVotes(counted, now);
   const [oldest] = counted;
   return {
-    ...tally,
     status: statusOf(tally),
     recentUsableRatio: usableRatio(tally),
     recountAt: oldest ? expiryOf(oldest.castAt) : null,
+    ...tally,
   };
 }
 

@@ -1,6 +1,6 @@
-import {VOTE_WINDOW_MS} from '@hitoiki/domain';
+import {type Spot, VOTE_WINDOW_MS} from '@hitoiki/domain';
 
-import type {Judgement} from '../spots/store';
+import type {SpotRecord} from '../spots/store';
 import type {FeatureStores} from '../stores';
 import {judge} from './judge';
 
@@ -12,21 +12,30 @@ export function recentVotesOn(
   return stores.votes.castAfter(spotIds, now - VOTE_WINDOW_MS);
 }
 
-export async function judgeSpots(
+export async function withFreshCounts<AnySpot extends Spot>(
   stores: FeatureStores,
-  spotIds: string[],
+  spots: AnySpot[],
   now: number,
-): Promise<(Judgement & {id: string})[]> {
-  if (spotIds.length === 0) return [];
-  const votes = await recentVotesOn(stores, spotIds, now);
-  return spotIds.map(id => ({id, ...judge(votes.get(id) ?? [], now)}));
+): Promise<AnySpot[]> {
+  if (spots.length === 0) return [];
+  const votes = await recentVotesOn(
+    stores,
+    spots.map(spot => spot.id),
+    now,
+  );
+  return spots.map(spot => ({
+    ...spot,
+    ...judge(votes.get(spot.id) ?? [], now),
+  }));
 }
 
 /** The spots must be locked, or a vote cast meanwhile could go uncounted. */
 export async function recount(
   tx: FeatureStores,
-  lockedSpotIds: string[],
+  lockedSpots: SpotRecord[],
   now: number,
-): Promise<void> {
-  await tx.spots.saveJudgements(await judgeSpots(tx, lockedSpotIds, now));
+): Promise<SpotRecord[]> {
+  const recounted = await withFreshCounts(tx, lockedSpots, now);
+  for (const spot of recounted) await tx.spots.update(spot);
+  return recounted;
 }

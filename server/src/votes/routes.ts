@@ -6,7 +6,7 @@ import type {Context} from '../context';
 import {requireCaller} from '../http/callers';
 import {idOf} from '../http/request';
 import {validated} from '../refusal';
-import {readSpotDetail} from '../spots/detail';
+import {detailOf} from '../spots/detail';
 import {castVote} from './rules';
 
 export function voteRoutes(context: Context): Router {
@@ -14,7 +14,7 @@ export function voteRoutes(context: Context): Router {
     const caller = await requireCaller(context, req);
     const spotId = idOf(req);
     const {value} = validated(voteSchema, req.body);
-    await castVote(context, {userId: caller.id, spotId}, value);
-    res.json(await readSpotDetail(context, caller, spotId));
+    const spot = await castVote(context, {userId: caller.id, spotId}, value);
+    res.json(await detailOf(context, caller, spot));
   });
 }
