@@ -1,12 +1,13 @@
-import dayjs from 'dayjs';
 import type {TFunction} from 'i18next';
 
 import {
   type Author,
+  DAY_MS,
   formatDistance,
   isInFreshDoubt,
   type IsoTime,
   metresBetween,
+  MINUTE_MS,
   type Position,
   type Tally,
   usablePercent,
@@ -52,10 +53,17 @@ export function authorPhrase(t: TFunction, author: Author | null): string {
   return author?.displayName ?? t('comments.formerUser');
 }
 
+// Plain arithmetic: the strip of a busy spot asks this of 1,440 hours.
+function localDayNumber(time: Date): number {
+  return Math.floor(
+    (time.getTime() - time.getTimezoneOffset() * MINUTE_MS) / DAY_MS,
+  );
+}
+
 export function calendarDaysAgo(time: IsoTime, now: number): number {
   return Math.max(
     0,
-    dayjs(now).startOf('day').diff(dayjs(time).startOf('day'), 'day'),
+    localDayNumber(new Date(now)) - localDayNumber(new Date(time)),
   );
 }
 

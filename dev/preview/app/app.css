@@ -28,3 +28,10 @@
 .pin-here {
   pointer-events: none !important;
 }
+
+/* As on a phone, a covered screen keeps its size. At zero, a list under it
+   would find room for every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -19,6 +19,7 @@ export async function connect(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     // Compiling our queries takes PostgreSQL far longer than running them.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it.
     onConnect: client => client.query('set jit = off'),
   });
   // A lost connection fails its query, and the pool replaces it. It also emits
