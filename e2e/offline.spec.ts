@@ -132,3 +132,51 @@ test('a request times out after 15 seconds, with a toast', async ({
   await page.waitForEvent('requestfailed', {timeout: 30_000});
   await expect(phone.alert('That took too long')).toBeVisible();
 });
+
+// Written out in full, so that it still stands for version 1 after any change.
+test('what version 1 of the device’s storage holds opens whole', async ({
+  server,
+  phone,
+}) => {
+  const fetchedAt = Date.now();
+  const centre = {lat: 34.7, lng: 135.5};
+  const bounds = {south: 34.69, west: 135.49, north: 34.71, east: 135.51};
+  const filters = {type: 'shop', tags: ['heated']};
+  const spots = [
+    {
+      id: '00000000-0000-4000-8000-000000000001',
+      name: 'Kept',
+      type: 'shop',
+      ...centre,
+      address: '梅田1',
+      hoursText: '',
+      entranceNote: '',
+      condition: 'free',
+      conditionNote: '',
+      tags: ['heated'],
+      recentVotes: 3,
+      recentUsableVotes: 3,
+      lastUsableAt: null,
+      notUsableStreak: 0,
+      source: null,
+      fetchedAt,
+    },
+  ];
+  server.conditions.network = 'offline';
+  await phone.launch({
+    location: {kind: 'denied'},
+    stored: {
+      language: 'ja',
+      user: {id: 'u', email: 'a@example.test', displayName: 'Walker'},
+      filters,
+      lastSearch: {camera: {centre, zoom: 16}, bounds},
+      area3: {spots, bounds, filters, truncated: false, fetchedAt},
+      favourites: {spots, unlistedIds: [], fetchedAt},
+    },
+  });
+
+  await expect(phone.pin('Kept, 最近')).toBeInViewport();
+  await expect(phone.role('checkbox', '加熱式')).toBeChecked();
+  await phone.openTab('お気に入り');
+  await expect(phone.row('Kept')).toBeVisible();
+});

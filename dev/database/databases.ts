@@ -8,7 +8,7 @@ import {devSettings} from '../settings';
 import {adviceFor} from './advice';
 
 /** Runs a statement about the PostgreSQL server, not about any one's data. */
-export async function administer(statement: string, values?: unknown[]) {
+async function administer(statement: string, values?: unknown[]) {
   const client = new pg.Client({
     connectionString: devSettings.databaseUrl,
     connectionTimeoutMillis: 5000,

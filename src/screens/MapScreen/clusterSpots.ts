@@ -6,7 +6,7 @@ import type {KnownSpot} from '@/api/knownSpot';
 
 /** From here in, every spot shows its own icon. */
 const STREET_ZOOM = 17;
-const OVERLAP_POINTS = 34;
+const OVERLAP_POINTS = 44;
 
 export interface Cluster extends Position {
   id: string;

@@ -58,7 +58,11 @@ export default function SpotCard({spot, origin, mark, isCramped}: Props) {
       style={floating}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerClassName="gap-2 px-3 pt-3"
+        // With little room, any doubt and the name come before the badge.
+        contentContainerClassName={classes(
+          'gap-2 px-3 pt-3',
+          isCramped && 'flex-col-reverse',
+        )}
         tabIndex={0}>
         <View className="flex-row flex-wrap items-center justify-between gap-1">
           <StatusBadge status={status} />

@@ -7,7 +7,7 @@ import {isSameView, screenOffset, visibleBounds} from '@/maps/viewport';
 import type {Camera, MapHandle} from '@/services/map';
 
 const EDGE_POINTS = 28;
-const CARD_POINTS = 210;
+const CARD_POINTS = 230;
 
 /** Where the map looks, and who moved it there. */
 export function useMapCamera(initial: Camera) {
@@ -24,7 +24,7 @@ export function useMapCamera(initial: Camera) {
     setAppsView(view);
   }
 
-  /** Centres on a place that is off the map or behind the card. */
+  /** Brings a place that is out of sight to the middle of the clear space. */
   function reveal({lat, lng}: Position) {
     if (!size) return;
     const {x, y} = screenOffset(camera, {lat, lng});
@@ -32,7 +32,12 @@ export function useMapCamera(initial: Camera) {
       Math.abs(x) < size.width / 2 - EDGE_POINTS &&
       y > EDGE_POINTS - size.height / 2 &&
       y < size.height / 2 - CARD_POINTS;
-    if (!isClear) moveTo({...camera, centre: {lat, lng}});
+    if (isClear) return;
+    const {south} = visibleBounds(
+      {...camera, centre: {lat, lng}},
+      {...size, height: CARD_POINTS},
+    );
+    moveTo({...camera, centre: {lat: south, lng}});
   }
 
   return {

@@ -41,16 +41,23 @@ export default function MapSection({finder, isCovered}: Props) {
         <View pointerEvents="box-none" className="absolute inset-0 pt-2">
           <View
             pointerEvents="box-none"
-            className="grow items-center px-5 py-1">
-            <MapNotice finder={finder} />
-          </View>
-          <View
             className={classes(
-              'mb-4 mr-5 gap-2 self-end',
-              isCramped && 'mb-2 flex-row',
+              'grow justify-between gap-2 px-5 pb-3',
+              isCramped && 'flex-row items-start',
             )}>
-            <IconButton isFloating icon="addSpot" {...addSpot} />
-            <IconButton isFloating icon="locate" {...locate} />
+            <View
+              pointerEvents="box-none"
+              className={classes(
+                'items-center',
+                isCramped ? 'flex-1' : 'pt-2',
+              )}>
+              <MapNotice finder={finder} />
+            </View>
+            <View
+              className={classes('gap-2', isCramped ? 'flex-row' : 'self-end')}>
+              <IconButton isFloating icon="addSpot" {...addSpot} />
+              <IconButton isFloating icon="locate" {...locate} />
+            </View>
           </View>
           {spots && selected && !view.isTooFarOut && (
             <CardDeck

@@ -68,14 +68,14 @@ export default function VoteStrip({
         })}
       </View>
       <View className="flex-row justify-between gap-2">
-        <AppText className="flex-1 text-12">
+        <AppText className="shrink text-12">
           {daysAgoPhrase(t, VOTE_WINDOW_DAYS)}
         </AppText>
         <View className="max-w-[55%] flex-row flex-wrap justify-center gap-x-2">
           <AppText className="text-12">{t('strip.usable')}</AppText>
           <AppText className="text-12">{t('strip.notUsable')}</AppText>
         </View>
-        <AppText className="flex-1 text-right text-12">
+        <AppText className="shrink text-right text-12">
           {t('strip.today')}
         </AppText>
       </View>
