@@ -1,5 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
+import {BackHandler, Platform, RefreshControl} from 'react-native';
 
 import {createMemoryStores} from './dev/memory/memoryStores';
 import {
@@ -209,6 +209,16 @@ test('location is watched only while a screen that needs it is in front', async 
   await tap('Add a spot');
   await heading('Sign in');
   await expectWatches(0);
+});
+
+test('pulling the list down reloads it', async () => {
+  await openMapAs();
+  await tap('List');
+  await screen.findByText('Subway');
+  await api.addSpot({name: 'Newcomer'});
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  expect(await screen.findByText('Newcomer')).toBeOnTheScreen();
 });
 
 test('a vote re-renders only the row of its own spot', async () => {

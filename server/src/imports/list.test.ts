@@ -115,6 +115,11 @@ describe('categories', () => {
     ]);
   });
 
+  test('refuses a --where that chooses nothing among them', () => {
+    const list = '名称,市,分類,緯度,経度\nA,X,喫煙所,35,139\nB,X,トイレ,35,139';
+    expect(() => readList(list, {where: [['市', 'X']]})).toThrow(/分類=喫煙所/);
+  });
+
   test('refuses a value that no row has', () => {
     expect(() => readList(MIXED, {where: [['分類', '喫煙']]})).toThrow(
       /No row has "喫煙".*分類=喫煙所/s,

@@ -38,7 +38,7 @@ function wantedRows(sheet: Sheet, columns: Columns, {where = []}: ListOptions) {
   if (mixed.length === 0) return {rows, notes: []};
 
   const choices = describeChoices(sound, mixed);
-  if (where.length === 0) {
+  if (rows.length === sheet.rows.length) {
     throw new Error(
       `The file mixes several categories, and some may not be smoking spots. Say which to take, with one or more of:\n${choices}`,
     );
