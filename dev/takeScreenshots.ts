@@ -13,7 +13,7 @@ async function main() {
   const stores = createMemoryStores();
   await seedSampleData({stores, clock: systemClock});
 
-  await withPhone(stores, {deviceScaleFactor: 1.5}, async phone => {
+  await withPhone(stores, {deviceScaleFactor: 2}, async phone => {
     async function take(name: string, onceShowing: string) {
       await phone.text(onceShowing).waitFor();
       await phone.page.waitForLoadState('networkidle');
