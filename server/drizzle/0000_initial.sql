@@ -184,7 +184,7 @@ CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("spot_id","user
 CREATE INDEX "reports_by_state" ON "reports" USING btree ("state","serial");--> statement-breakpoint
 CREATE INDEX "reports_by_user" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_by_comment" ON "reports" USING btree ("comment_id");--> statement-breakpoint
-CREATE INDEX "spots_by_geohash" ON "spots" USING btree ("geohash" text_pattern_ops,"lat","lng","id","type","condition","tags") WHERE "spots"."hidden_by" is null;--> statement-breakpoint
+CREATE INDEX "spots_by_geohash" ON "spots" USING btree ("geohash" text_pattern_ops,"lat","lng",('indoor' = any("tags")),('outdoor' = any("tags")),('roofed' = any("tags")),('bench' = any("tags")),('heated' = any("tags")),('cigarette' = any("tags")),("type" = 'public'),("type" = 'shop'),("condition" = 'free'),("condition" = 'purchaseRequired'),("condition" = 'unknown')) WHERE "spots"."hidden_by" is null;--> statement-breakpoint
 CREATE INDEX "spots_by_character" ON "spots" USING gin (string_to_array("search_text", null));--> statement-breakpoint
 CREATE INDEX "spots_by_recount_time" ON "spots" USING btree ("recount_at") WHERE "spots"."recount_at" is not null;--> statement-breakpoint
 CREATE INDEX "spots_by_creator" ON "spots" USING btree ("created_by") WHERE "spots"."created_by" is not null;--> statement-breakpoint

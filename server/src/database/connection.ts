@@ -9,6 +9,10 @@ export const POOL_SIZE = 10;
 export const REQUEST_QUERY_TIMEOUT_MS = 5 * SECOND_MS;
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 
+// Compiling our queries takes far longer than running them. With less memory,
+// a text search with many matches would recheck whole pages.
+const SESSION_SETTINGS = `set jit = off; set work_mem = '16MB'`;
+
 export async function connect(
   url: string,
   queryTimeoutMs?: number,
@@ -18,9 +22,8 @@ export async function connect(
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
-    // Compiling our queries takes PostgreSQL far longer than running them.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it.
-    onConnect: client => client.query('set jit = off'),
+    onConnect: client => client.query(SESSION_SETTINGS),
   });
   // A lost connection fails its query, and the pool replaces it. It also emits
   // an event, which would end the process if nothing listened.

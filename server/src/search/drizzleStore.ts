@@ -9,7 +9,7 @@ import {
 
 import type {Database} from '../database/connection';
 import {listingLines, splitListings, spotsInCells} from '../spots/sql';
-import {charactersOf, spots} from '../spots/tables';
+import {charactersOf, spots, traitsOf} from '../spots/tables';
 import type {AnyQuery, SearchStore} from './store';
 
 const WORLD = {south: -90, west: -180, north: 90, east: 180};
@@ -37,9 +37,7 @@ function parametersOf(query: AnyQuery) {
     lng: centre.lng,
     cosLat: Math.cos((centre.lat * Math.PI) / 180),
     reach: radiusM ? Math.sin(radiusM / EARTH_RADIUS_M / 2) ** 2 : Infinity,
-    type: filters.type,
-    condition: filters.condition,
-    tags: filters.tags,
+    traits: [filters.type, filters.condition, ...filters.tags].filter(Boolean),
     characters: words.join(''),
     patterns: words.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
     now: toIsoTime(query.now),
@@ -62,9 +60,10 @@ const isInBounds = sql`${spots.lat} between ${given('south')} and ${given('north
     then ${spots.lng} between ${given('west')} and ${given('east')}
     else ${spots.lng} >= ${given('west')} or ${spots.lng} <= ${given('east')} end`;
 
-const fitsFilters = sql`(${spots.type} = ${given('type')}) is not false
-  and (${spots.condition} = ${given('condition')}) is not false
-  and ${spots.tags} @> ${given('tags')}`;
+// "Holds if it is asked for", as a comparison, which an index can check.
+const fitsFilters = traitsOf(spots).map(
+  ({value, holds}) => sql`${holds} >= (${value} = any(${given('traits')}))`,
+);
 
 const holdsCharacters = sql`${charactersOf(spots.searchText)} @> ${charactersOf(given('characters'))}`;
 const holdsWords = sql`${spots.searchText} like all(${given('patterns')})`;
@@ -76,21 +75,22 @@ const isInBox = sql`${spots.lat} between ${given('minLat')} and ${given('maxLat'
   and ${spots.lng} between ${given('minLng')} and ${given('maxLng')}`;
 
 export function drizzleSearchStore(db: Database): SearchStore {
+  /** Ranks the matches, and then reads the winners' rows by their place on disk. */
   function nearest(name: string, source: SQL, ...conditions: SQL[]) {
     const statement = db
       .select({
-        count: sql<number>`cardinality(ids)`,
-        lines: sql<Buffer | null>`case when cardinality(ids) >= ${given('least')}
-          then ${listingLines(sql`ids`, given('now'))} end`,
+        count: sql<number>`cardinality(ctids)`,
+        lines: sql<Buffer | null>`case when cardinality(ctids) >= ${given('least')}
+          then ${listingLines(sql`ctid`, sql`ctids`, given('now'))} end`,
       })
       .from(
         sql`(select array(
-          select id from (
-            select id, ${haversine} as distance
+          select ctid from (
+            select ctid, ${haversine} as distance
             from ${source} where ${and(...conditions)}
             order by distance, id limit ${given('limit')}
           ) as ranked where distance <= ${given('reach')}
-        ) as ids offset 0) as nearest`,
+        ) as ctids offset 0) as nearest`,
       )
       .prepare(name);
 
@@ -101,8 +101,9 @@ export function drizzleSearchStore(db: Database): SearchStore {
   }
 
   const nearby = spotsInCells(given('cells'), isInBox);
+  const fitting = spotsInCells(given('cells'), isInBox, ...fitsFilters);
   return {
-    inArea: nearest('in_area', nearby, fitsFilters, isInBounds),
+    inArea: nearest('in_area', fitting, isInBounds),
     maybeVerified: nearest('maybe_verified', nearby, mayBeVerified),
     withWordsNearby: nearest('words_nearby', nearby, holdsWords),
     // Unnamed, and so planned each time: some characters are far more common.

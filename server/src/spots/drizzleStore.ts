@@ -36,7 +36,7 @@ export function drizzleSpotStore(db: Database): SpotStore {
   const listings = db
     .select({lines: sql<Buffer | null>`lines`})
     .from(
-      sql`${listingLines(sql.placeholder('ids'), sql.placeholder('now'))} as listings (lines)`,
+      sql`${listingLines(id, sql`${sql.placeholder('ids')}::uuid[]`, sql.placeholder('now'))} as listings (lines)`,
     )
     .prepare('spot_listings');
   const update = db

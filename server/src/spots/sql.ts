@@ -1,4 +1,4 @@
-import {isNull, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
+import {and, isNull, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
 
 import type {StoredListing} from './store';
 import {spots} from './tables';
@@ -8,28 +8,29 @@ import {spots} from './tables';
  * makes the planner read each as a range of the index. Left to itself, it
  * misjudges the ranges and scans the table.
  */
-export function spotsInCells(cells: SQLWrapper, narrowedBy: SQL = sql`true`) {
+export function spotsInCells(cells: SQLWrapper, ...indexTests: SQL[]) {
   return sql`unnest(${cells}::text[]) as cell, lateral (
-    select * from ${spots}
+    select ctid, * from ${spots}
     where ${spots.geohash} ~>=~ cell and ${spots.geohash} ~<~ (cell || '~')
-      and ${isNull(spots.hiddenBy)} and ${narrowedBy}
+      and ${and(isNull(spots.hiddenBy), ...indexTests)}
     offset 0) as ${spots}`;
 }
 
 const DUE_MARK = '*';
 
 /**
- * The listings of an array of ids, a line each, marked if due at `now`. As one
- * value of bytes, they cost Node far less than as rows of text.
+ * The listings of the rows that an array of values picks, in its order: a line
+ * each, marked if due at `now`. As one value of bytes, they cost Node far less
+ * than as rows of text.
  */
-export function listingLines(ids: SQLWrapper, now: SQLWrapper) {
+export function listingLines(column: SQLWrapper, values: SQL, now: SQLWrapper) {
   const line = sql`
     select case when ${spots.recountAt} <= ${now}
       then ${DUE_MARK} || ${spots.listing} else ${spots.listing} end
-    from ${spots} where ${spots.id} = wanted and ${isNull(spots.hiddenBy)}`;
+    from ${spots} where ${column} = wanted and ${isNull(spots.hiddenBy)}`;
   return sql<Buffer | null>`(
     select string_agg(textsend((${line})), e'\\n')
-    from unnest(${ids}::uuid[]) as wanted)`;
+    from unnest(${values}) as wanted)`;
 }
 
 export function splitListings(

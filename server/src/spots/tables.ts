@@ -1,4 +1,4 @@
-import {isNotNull, isNull, sql, type SQLWrapper} from 'drizzle-orm';
+import {isNotNull, isNull, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
 import {
   check,
   doublePrecision,
@@ -15,6 +15,7 @@ import {
   HIDE_CAUSES,
   MAX_LENGTH,
   SPOT_TYPES,
+  type SpotFilters,
   STATUSES,
   TAGS,
 } from '@hitoiki/domain';
@@ -36,6 +37,19 @@ export const hideCause = pgEnum('hide_cause', HIDE_CAUSES);
 /** Japanese has no word breaks, so text is indexed by its characters. */
 export const charactersOf = (value: SQLWrapper) =>
   sql`string_to_array(${value}, null)`;
+
+/** Each value that a filter can ask for, as a yes or no that an index holds. */
+export function traitsOf(spot: Record<keyof SpotFilters, SQLWrapper>) {
+  const trait = (value: string, test: SQL) => ({
+    value,
+    holds: sql`(${test})`.inlineParams(),
+  });
+  return [
+    ...TAGS.map(tag => trait(tag, sql`${tag} = any(${spot.tags})`)),
+    ...SPOT_TYPES.map(type => trait(type, sql`${spot.type} = ${type}`)),
+    ...CONDITIONS.map(it => trait(it, sql`${spot.condition} = ${it}`)),
+  ];
+}
 
 const OPTIONAL_TEXTS = [
   'address',
@@ -76,16 +90,12 @@ export const spots = pgTable(
     listing: text().notNull(),
   },
   spot => [
-    // Holds all that area search goes by, so that it need not read the table.
     index('spots_by_geohash')
       .on(
         spot.geohash.op('text_pattern_ops'),
         spot.lat,
         spot.lng,
-        spot.id,
-        spot.type,
-        spot.condition,
-        spot.tags,
+        ...traitsOf(spot).map(({holds}) => holds),
       )
       .where(isNull(spot.hiddenBy)),
     index('spots_by_character').using('gin', charactersOf(spot.searchText)),
