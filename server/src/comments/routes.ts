@@ -6,14 +6,14 @@ import type {Context} from '../context';
 import {callerOf, requireCaller, requireSender} from '../http/callers';
 import {cursorOf, idOf} from '../http/request';
 import {validated} from '../refusal';
-import {readSpotAs} from '../spots/read';
+import {findSpotAs} from '../spots/read';
 import {deleteOwnComment, postComment, readComments} from './rules';
 
 export function commentRoutes(context: Context): Router {
   return Router()
     .get('/spots/:id/comments', async (req, res) => {
       const caller = await callerOf(context, req);
-      const spot = await readSpotAs(context, caller, idOf(req));
+      const spot = await findSpotAs(context, caller, idOf(req));
       res.json(await readComments(context, spot.id, cursorOf(req)));
     })
     .post('/spots/:id/comments', async (req, res) => {

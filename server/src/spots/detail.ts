@@ -10,6 +10,7 @@ import {readComments} from '../comments/rules';
 import type {Caller, Context} from '../context';
 import {findAlternative} from '../search/alternative';
 import {recentVotesOn} from '../votes/recount';
+import {withoutExpiredVotes} from './read';
 import {isVisible, publicSpot} from './record';
 import {directEditEnd} from './rules';
 import type {SpotRecord} from './store';
@@ -17,11 +18,12 @@ import type {SpotRecord} from './store';
 export async function detailOf(
   context: Context,
   caller: Caller | undefined,
-  spot: SpotRecord,
+  stored: SpotRecord,
 ): Promise<SpotDetail> {
   const {stores, clock} = context;
-  const spotId = spot.id;
   const now = clock.now();
+  const spot = await withoutExpiredVotes(stores, stored, now);
+  const spotId = spot.id;
 
   const [votes, ownVote, comments, alternative] = await Promise.all([
     recentVotesOn(stores, [spotId], now),

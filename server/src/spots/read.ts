@@ -22,24 +22,27 @@ export async function readListings(
   });
 }
 
-/** A hidden spot is there for moderators only. */
-export async function readSpotAs(
-  {stores, clock}: Context,
+export async function withoutExpiredVotes(
+  stores: FeatureStores,
+  spot: SpotRecord,
+  now: number,
+): Promise<SpotRecord> {
+  if (!isDue(spot, now)) return spot;
+  const [fresh = spot] = await withFreshCounts(stores, [spot], now);
+  return fresh;
+}
+
+/** As stored. A hidden spot is there for moderators only. */
+export async function findSpotAs(
+  {stores}: Context,
   caller: Caller | undefined,
   id: string,
 ): Promise<SpotRecord> {
   const stored = await stores.spots.find([id]);
-  const spot = found(
+  return found(
     stored.find(it => isVisible(it) || caller?.isModerator),
     'spot',
   );
-  const now = clock.now();
-  const [fresh] = await withFreshCounts(
-    stores,
-    isDue(spot, now) ? [spot] : [],
-    now,
-  );
-  return fresh ?? spot;
 }
 
 /** The second step of a write, after `lockUser`. Hidden spots take none. */

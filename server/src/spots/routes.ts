@@ -8,14 +8,14 @@ import {idOf} from '../http/request';
 import {sendSpotList} from '../http/sendSpotList';
 import {validated} from '../refusal';
 import {detailOf} from './detail';
-import {readSpotAs} from './read';
+import {findSpotAs} from './read';
 import {editOwnSpot, listOwnSpots, postSpot} from './rules';
 
 export function spotRoutes(context: Context): Router {
   return Router()
     .get('/spots/:id', async (req, res) => {
       const caller = await callerOf(context, req);
-      const spot = await readSpotAs(context, caller, idOf(req));
+      const spot = await findSpotAs(context, caller, idOf(req));
       res.json(await detailOf(context, caller, spot));
     })
     .post('/spots', async (req, res) => {
@@ -28,7 +28,7 @@ export function spotRoutes(context: Context): Router {
       const spotId = idOf(req);
       const changes = validated(spotChangesSchema, req.body);
       await editOwnSpot(context, {userId: caller.id, spotId}, changes);
-      const spot = await readSpotAs(context, caller, spotId);
+      const spot = await findSpotAs(context, caller, spotId);
       res.json(await detailOf(context, caller, spot));
     })
     .get('/me/spots', async (req, res) => {

@@ -105,6 +105,18 @@ onBothStores(api => {
     expect((await owner.read(paths[0])).myVote).toBeNull();
   });
 
+  test('a vote that changes nothing still answers without expired votes', async () => {
+    const spot = await api.addSpot({}, {usable: [59, 59, 59]});
+    const [voter, other] = await api.crowd(2);
+    api.clock.advance(DAY_MS - 1);
+    expect((await voter.vote(spot, 'usable')).body.recentVotes).toBe(4);
+
+    api.clock.advance(1);
+    const expected = {recentVotes: 1, status: 'needsCheck'};
+    expect((await voter.vote(spot, 'usable')).body).toMatchObject(expected);
+    expect((await other.vote(spot, 'none')).body).toMatchObject(expected);
+  });
+
   test('a public reply names no voter, and gives times only to the hour', async () => {
     const spot = await api.addSpot();
     const person = await api.signedIn();
