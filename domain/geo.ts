@@ -17,8 +17,8 @@ export interface Bounds {
 export const DEFAULT_CENTRE: Position = {lat: 35.6896, lng: 139.7006};
 
 export const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 const sin = (degrees: number) => Math.sin(degrees * RADIANS_PER_DEGREE);
 const cos = (degrees: number) => Math.cos(degrees * RADIANS_PER_DEGREE);

@@ -1,12 +1,11 @@
 import {
   type Bounds,
   DEFAULT_CENTRE,
-  EARTH_RADIUS_M,
+  METRES_PER_DEGREE,
   type Position,
+  RADIANS_PER_DEGREE,
   wrapLongitude,
 } from '@hitoiki/domain';
-
-const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 /** The position so many metres north and east of Shinjuku Station, or `from`. */
 export function offset(
@@ -14,7 +13,7 @@ export function offset(
   eastM = 0,
   from: Position = DEFAULT_CENTRE,
 ): Position {
-  const shrink = Math.cos((from.lat * Math.PI) / 180);
+  const shrink = Math.cos(from.lat * RADIANS_PER_DEGREE);
   return {
     lat: from.lat + northM / METRES_PER_DEGREE,
     lng: wrapLongitude(from.lng + eastM / METRES_PER_DEGREE / shrink),

@@ -1,4 +1,9 @@
-import {type Bounds, type Position, wrapLongitude} from '@hitoiki/domain';
+import {
+  type Bounds,
+  type Position,
+  RADIANS_PER_DEGREE,
+  wrapLongitude,
+} from '@hitoiki/domain';
 
 import type {Camera} from '@/services/map';
 
@@ -7,11 +12,11 @@ export interface Size {
   height: number;
 }
 
-const DEGREE = Math.PI / 180;
-
 // Web Mercator, scaled so that a unit is a degree of longitude.
-const stretch = (lat: number) => Math.asinh(Math.tan(lat * DEGREE)) / DEGREE;
-const unstretch = (y: number) => Math.atan(Math.sinh(y * DEGREE)) / DEGREE;
+const stretch = (lat: number) =>
+  Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+const unstretch = (y: number) =>
+  Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 const pointsPerDegree = (zoom: number) => (256 * 2 ** zoom) / 360;
 
 export function visibleBounds({centre, zoom}: Camera, size: Size): Bounds {

@@ -4,6 +4,7 @@ import {
   boundsAround,
   EARTH_RADIUS_M,
   NO_FILTERS,
+  RADIANS_PER_DEGREE,
   toIsoTime,
 } from '@hitoiki/domain';
 
@@ -35,7 +36,7 @@ function parametersOf(query: AnyQuery) {
     east: bounds.east,
     lat: centre.lat,
     lng: centre.lng,
-    cosLat: Math.cos((centre.lat * Math.PI) / 180),
+    cosLat: Math.cos(centre.lat * RADIANS_PER_DEGREE),
     reach: radiusM ? Math.sin(radiusM / EARTH_RADIUS_M / 2) ** 2 : Infinity,
     traits: [filters.type, filters.condition, ...filters.tags].filter(Boolean),
     characters: words.join(''),

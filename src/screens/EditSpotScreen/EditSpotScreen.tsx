@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import {changesBetween, editedSpotSchema, MAX_LENGTH} from '@hitoiki/domain';
+import {changesBetween, editedSpotSchema} from '@hitoiki/domain';
 
 import {useSendEdit} from '@/api/useSpotWrites';
 import FormScreen from '@/components/forms/FormScreen';
-import TextField from '@/components/forms/TextField';
+import NoteField from '@/components/forms/NoteField';
 import PinField from '@/components/spotForm/PinField';
 import SpotFormFields from '@/components/spotForm/SpotFormFields';
 import {useSpotForm} from '@/components/spotForm/useSpotForm';
@@ -41,15 +41,7 @@ export default function EditSpotScreen({
       }}>
       <PinField {...pinField} />
       <SpotFormFields control={form.control} />
-      {!mayEditDirectly && (
-        <TextField
-          control={form.control}
-          name="note"
-          label={t('form.note')}
-          limit={MAX_LENGTH.note}
-          multiline
-        />
-      )}
+      {!mayEditDirectly && <NoteField control={form.control} name="note" />}
     </FormScreen>
   );
 }

@@ -3,7 +3,6 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {
-  MAX_LENGTH,
   REPORT_REASONS,
   type ReportInput,
   type ReportReason,
@@ -13,7 +12,7 @@ import {
 import {useSendReport} from '@/api/useSpotWrites';
 import Field from '@/components/forms/Field';
 import FormScreen from '@/components/forms/FormScreen';
-import TextField from '@/components/forms/TextField';
+import NoteField from '@/components/forms/NoteField';
 import RadioList from '@/components/RadioList';
 import {showToast} from '@/modals/showToast';
 import type {RouteProps} from '@/navigation/routes';
@@ -55,13 +54,7 @@ export default function ReportScreen({
           onChange={reason.field.onChange}
         />
       </Field>
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('form.note')}
-        limit={MAX_LENGTH.note}
-        multiline
-      />
+      <NoteField control={form.control} name="note" />
     </FormScreen>
   );
 }
